@@ -98,6 +98,13 @@ export const MAX_COMBINED_TEXT_SCALE = 2;
 
 export const SPACING = { xs: 4, sm: 8, md: 14, lg: 20, xl: 28 } as const;
 export const RADII = { badge: 12, tile: 16, button: 20, card: 24, dialog: 28 } as const;
-export const SIZES = { border: 1.5, iconTile: 48, tapTarget: 56, button: 60, contentMaxWidth: 560 } as const;
+export const SIZES = {
+  border: 1.5,
+  iconTile: 48,
+  tapTarget: 56,
+  button: 60,
+  cardPadding: 18,
+  contentMaxWidth: 560,
+} as const;
 export const PRESSED_OPACITY = 0.7;
 export const FADE_DURATION_MS = 220;

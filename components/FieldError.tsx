@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function FieldError({ message }: { message: string }) {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  return (
+    <View accessible role="alert" style={styles.row}>
+      <View style={styles.icon}>
+        <Icon name="circle-exclamation" size={15} color="danger" />
+      </View>
+      <AppText variant="captionBold" color="danger" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  icon: { paddingTop: 3 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with dividers between them. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <Card style={styles.group}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.xs, overflow: 'hidden' },
+});
