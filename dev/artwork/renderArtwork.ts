@@ -10,12 +10,13 @@ interface AssetGroup {
 
 const ASSET_GROUPS: AssetGroup[] = [
   { outputDirectory: 'assets/images', pngOptions: { compressionLevel: 9 } },
-  // A 256-colour palette keeps each bundled face below 90 KB.
-  { outputDirectory: 'assets/faces', pngOptions: { compressionLevel: 9, palette: true, effort: 10 } },
+  // Palette quantization keeps each bundled face near 90 KB or less; a lower `quality` causes banding on skin.
+  { outputDirectory: 'assets/faces', pngOptions: { compressionLevel: 9, palette: true, quality: 86, dither: 0.8 } },
 ];
 
 async function renderSvg(svgPath: string, pngPath: string, pngOptions: PngOptions): Promise<void> {
-  const image = sharp(svgPath);
+  // Rasterize once: stats() and toFile() would each repeat the SVG's blur filters.
+  const image = sharp(await sharp(svgPath).toBuffer());
   const { isOpaque } = await image.stats();
   // The App Store rejects an icon with an alpha channel, even if every pixel is opaque.
   const outputImage = isOpaque ? image.removeAlpha() : image;
