@@ -1,0 +1,39 @@
+import { useReducer } from 'react';
+
+import type { ExerciseViewProps } from '@/exercises/defineExercise';
+import { FixationCross } from '@/exercises/timing/FixationCross';
+import { ResponseArea } from '@/exercises/timing/ResponseArea';
+import { StageMessage } from '@/exercises/timing/StageMessage';
+import { useTimedPhases } from '@/exercises/timing/useTimedPhases';
+
+import { createGoNoGoState, getPhaseDurationMs, reduceGoNoGo, type GoNoGoTrial } from './reducer';
+import { SignalShape } from './SignalShape';
+import type { GoNoGoStimuli } from './stimuli';
+import { GO_NO_GO_TEXT } from './text';
+
+export function GoNoGoView({ stimuli, context, isPaused, onComplete }: ExerciseViewProps<GoNoGoStimuli, GoNoGoTrial>) {
+  const [state, dispatch] = useReducer(reduceGoNoGo, stimuli, createGoNoGoState);
+  const { phase, trials } = state;
+
+  useTimedPhases({
+    phase,
+    durationMs: getPhaseDurationMs(state),
+    isPaused,
+    dispatch,
+    onFinish: () => onComplete(trials),
+  });
+
+  return (
+    <ResponseArea
+      prompt={GO_NO_GO_TEXT.prompt}
+      completedCount={trials.length}
+      trialCount={stimuli.signals.length}
+      dominantHand={context.dominantHand}
+      onTouch={(timestampMs) => dispatch({ type: 'touched', timestampMs })}
+    >
+      {phase === 'lead_in' && <StageMessage title={GO_NO_GO_TEXT.leadIn} />}
+      {phase === 'gap' && <FixationCross />}
+      {phase === 'stimulus' && <SignalShape signal={state.stimuli.signals[trials.length]} />}
+    </ResponseArea>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { RADII, SPACING } from '@/constants/theme';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Hand } from '@/types/records';
+
+import { createActivationProps } from './activation';
+import { RESPONSE_AREA_TEXT } from './text';
+
+export const STIMULUS_SIZE = 168;
+const PAD_HEIGHT = 96;
+
+interface ResponseAreaProps {
+  prompt: string;
+  completedCount: number;
+  trialCount: number;
+  dominantHand: Hand;
+  /** Receives the uptime of each touch-down. */
+  onTouch(timestampMs: number): void;
+  /** The stimulus. */
+  children: ReactNode;
+}
+
+/** A card that takes a touch anywhere. Its pad suggests a position for the dominant hand, clear of the stimulus. */
+export function ResponseArea(props: ResponseAreaProps) {
+  const { prompt, completedCount, trialCount, dominantHand, onTouch, children } = props;
+  const { clock, playTapHaptic } = useServices();
+  const { colors } = useTheme();
+  const [isPressed, setIsPressed] = useState(false);
+  const padContentColor = isPressed ? 'onPrimary' : 'primary';
+
+  // onResponderStart fires for every finger. onResponderGrant would miss a tap made while a palm rests on the card.
+  function handleResponderStart(event: GestureResponderEvent) {
+    onTouch(event.nativeEvent.timestamp);
+    setIsPressed(true);
+    playTapHaptic();
+  }
+
+  return (
+    <Card
+      style={styles.card}
+      onStartShouldSetResponder={() => true}
+      onResponderStart={handleResponderStart}
+      onResponderEnd={() => setIsPressed(false)}
+      onResponderTerminate={() => setIsPressed(false)}
+    >
+      <AppText variant="action" color="textSecondary" isCentered isFixedSize style={styles.prompt}>
+        {prompt}
+      </AppText>
+      <View style={styles.stage}>{children}</View>
+      <View style={dominantHand === 'right' ? styles.rightHandedFooter : styles.leftHandedFooter}>
+        <AppText variant="bodyBold" color="textSecondary" isCentered isFixedSize style={styles.progress}>
+          {RESPONSE_AREA_TEXT.formatProgress(Math.min(completedCount + 1, trialCount), trialCount)}
+        </AppText>
+        <View
+          {...createActivationProps(RESPONSE_AREA_TEXT.pad, () => onTouch(clock.getUptimeMs()))}
+          style={[styles.pad, { backgroundColor: isPressed ? colors.primary : colors.primaryTint }]}
+        >
+          <Icon name="hand-pointer" size={24} color={padContentColor} />
+          <AppText variant="action" color={padContentColor} isFixedSize>
+            {RESPONSE_AREA_TEXT.pad}
+          </AppText>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: SPACING.md, userSelect: 'none' },
+  prompt: { marginTop: SPACING.sm },
+  // The stimulus unmounts during the touch, so it must not be the touch's target.
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  rightHandedFooter: { flexDirection: 'row', alignItems: 'center' },
+  leftHandedFooter: { flexDirection: 'row-reverse', alignItems: 'center' },
+  progress: { flex: 2 },
+  pad: {
+    flex: 3,
+    height: PAD_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADII.tile,
+  },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { SPACING } from '@/constants/theme';
+
+/** Text in the place of a stimulus. */
+export function StageMessage({ title, message }: { title: string; message?: string }) {
+  return (
+    <View aria-live="polite" style={styles.container}>
+      <AppText variant="title" isCentered isFixedSize>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText variant="instruction" color="textSecondary" isCentered isFixedSize>
+          {message}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+});

@@ -1,0 +1,78 @@
+import { useMemo, useReducer, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { SPACING } from '@/constants/theme';
+import type { ExerciseViewProps } from '@/exercises/defineExercise';
+import { usePausableTimeout } from '@/exercises/timing/usePausableTimeout';
+import { useStopwatch } from '@/exercises/timing/useStopwatch';
+
+import type { Size } from './geometry';
+import { getTrailHint } from './hint';
+import { MIN_BOARD_SIDE } from './layoutGrid';
+import { createTrailState, createTrailTrial, reduceTrail, type TrailTrial } from './reducer';
+import { createTrailNodes, TIMEOUTS_MS, type TrailStimuli } from './stimuli';
+import { TrailBoard } from './TrailBoard';
+
+const BOARD_PADDING = SPACING.sm;
+/** How long the board stays on screen after the trail ends. */
+const CLOSING_DELAYS_MS = { completed: 500, timedOut: 2000 };
+
+export function TrailView({ stimuli, context, isPaused, onComplete }: ExerciseViewProps<TrailStimuli, TrailTrial>) {
+  const [state, dispatch] = useReducer(reduceTrail, stimuli, createTrailState);
+  const { phase, visitedCount, mistake } = state;
+  const [boardSize, setBoardSize] = useState<Size | null>(null);
+  const nodes = useMemo(() => (boardSize ? createTrailNodes(stimuli, boardSize) : []), [stimuli, boardSize]);
+
+  const isRunning = phase === 'running' && boardSize !== null && !isPaused;
+  const getElapsedMs = useStopwatch(isRunning);
+  usePausableTimeout({
+    isRunning,
+    delayMs: TIMEOUTS_MS[stimuli.part],
+    onTimeout: () => dispatch({ type: 'timed_out' }),
+  });
+  usePausableTimeout({
+    isRunning: phase !== 'running' && !isPaused,
+    delayMs: phase === 'timed_out' ? CLOSING_DELAYS_MS.timedOut : CLOSING_DELAYS_MS.completed,
+    onTimeout: () => onComplete([createTrailTrial(state, nodes)]),
+  });
+
+  function handleLayout(event: LayoutChangeEvent) {
+    const { width, height } = event.nativeEvent.layout;
+    // A hidden view measures 0 × 0.
+    if (Math.min(width, height) < MIN_BOARD_SIDE) return;
+    // A new size moves every node, so a trail in progress keeps its layout while that still fits on the card.
+    const isLayoutFitting =
+      boardSize !== null && Math.max(boardSize.width - width, boardSize.height - height) <= BOARD_PADDING;
+    if (visitedCount === 0 || !isLayoutFitting) setBoardSize({ width, height });
+  }
+
+  return (
+    <View style={styles.container}>
+      <Card style={styles.card}>
+        <TrailBoard
+          nodes={nodes}
+          visitedCount={visitedCount}
+          wrongNodeIndex={mistake?.type === 'wrong_node' ? mistake.nodeIndex : null}
+          onLayout={handleLayout}
+          onNodeTap={(nodeIndex, timestampMs) =>
+            dispatch({ type: 'node_tapped', nodeIndex, elapsedMs: getElapsedMs(timestampMs) })
+          }
+          onDrag={() => dispatch({ type: 'dragged' })}
+        />
+      </Card>
+      <View aria-live="polite" style={styles.hint}>
+        <AppText variant="bodyBold" color={mistake ? 'warning' : 'textSecondary'} isCentered isFixedSize>
+          {getTrailHint(state, context.round)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: SPACING.sm },
+  card: { flex: 1, padding: BOARD_PADDING },
+  hint: { height: 24 },
+});
