@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { SPACING } from '@/constants/theme';
+
+import { ConfirmRow, type ConfirmKey } from './ConfirmRow';
+import { computeGridLayout } from './gridLayout';
+import { OptionTile } from './OptionTile';
+import { CHOICE_TEXT } from './text';
+
+/** The area on the smallest phone, which applies until the first layout event. */
+const INITIAL_SIZE = { width: 320, height: 440 };
+
+export interface GridPicture {
+  /** The height to keep for the picture, as a fraction of the grid's width. */
+  preferredAspectRatio: number;
+  render(availableSize: { width: number; height: number }): ReactNode;
+}
+
+interface AnswerGridProps {
+  role: 'radio' | 'checkbox';
+  options: readonly string[];
+  selectedOptions: readonly string[];
+  onSelect(option: string): void;
+  confirmKey: ConfirmKey;
+  /** Shown beside the confirm key. */
+  caption?: string;
+  picture?: GridPicture;
+}
+
+/** Fills its parent with an optional picture, the options and the confirm key. It scrolls only as a last resort. */
+export function AnswerGrid({
+  role,
+  options,
+  selectedOptions,
+  onSelect,
+  confirmKey,
+  caption,
+  picture,
+}: AnswerGridProps) {
+  const [{ width, height }, setSize] = useState(INITIAL_SIZE);
+  const preferredPictureHeight = width * (picture?.preferredAspectRatio ?? 0);
+  const layout = computeGridLayout({ optionCount: options.length, width, height, preferredPictureHeight });
+  const tiles = options.map((option) => (
+    <OptionTile
+      key={option}
+      role={role}
+      label={option}
+      allLabels={options}
+      layout={layout}
+      isSelected={selectedOptions.includes(option)}
+      onPress={() => onSelect(option)}
+    />
+  ));
+
+  return (
+    <View style={[styles.area, { gap: layout.gap }]} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+      <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.content}>
+        {picture !== undefined && (
+          <View style={styles.picture}>{picture.render({ width, height: layout.pictureHeight - SPACING.md })}</View>
+        )}
+        <View style={[styles.grid, { gap: layout.gap }]}>
+          {layout.isLastOptionInConfirmRow ? tiles.slice(0, -1) : tiles}
+        </View>
+      </ScrollView>
+      {layout.isOverflowing && (
+        <View style={styles.scrollHint}>
+          <Icon name="arrow-down" size={15} color="primary" />
+          <AppText variant="bodyBold" color="primary" isFixedSize>
+            {CHOICE_TEXT.scrollHint}
+          </AppText>
+        </View>
+      )}
+      <ConfirmRow confirmKey={confirmKey}>
+        {layout.isLastOptionInConfirmRow ? (
+          tiles[tiles.length - 1]
+        ) : (
+          <AppText variant="bodyBold" color="textSecondary" isCentered>
+            {caption}
+          </AppText>
+        )}
+      </ConfirmRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  content: { flexGrow: 1 },
+  picture: { flexGrow: 1, alignItems: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  scrollHint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+});

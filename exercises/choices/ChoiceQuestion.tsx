@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { InputGuard } from '@/components/InputGuard';
+import { SPACING } from '@/constants/theme';
+import type { RoundContext } from '@/types/exercise';
+
+import { AnswerGrid, type GridPicture } from './AnswerGrid';
+import { CHOICE_TEXT } from './text';
+
+interface ChoiceQuestionProps {
+  context: Pick<RoundContext, 'round' | 'dominantHand'>;
+  questionIndex: number;
+  questionCount: number;
+  title: string;
+  picture: GridPicture;
+  options: readonly string[];
+  selection: string | null;
+  onSelect(option: string): void;
+  onConfirm(): void;
+}
+
+/** One single-choice question. Confirm is disabled until one of `options` is selected. */
+export function ChoiceQuestion(props: ChoiceQuestionProps) {
+  const { context, questionIndex, questionCount, title, picture, options, selection, onSelect, onConfirm } = props;
+  const selectedOptions = options.filter((option) => option === selection);
+
+  return (
+    <InputGuard resetKey={questionIndex} style={styles.question}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <AnswerGrid
+        role="radio"
+        picture={picture}
+        options={options}
+        selectedOptions={selectedOptions}
+        onSelect={onSelect}
+        caption={
+          context.round === 'practice'
+            ? CHOICE_TEXT.practice
+            : CHOICE_TEXT.formatProgress(questionIndex + 1, questionCount)
+        }
+        confirmKey={{
+          label: CHOICE_TEXT.confirm,
+          dominantHand: context.dominantHand,
+          isDisabled: selectedOptions.length === 0,
+          onPress: onConfirm,
+        }}
+      />
+    </InputGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flex: 1, gap: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { MAX_COMBINED_TEXT_SCALE, RADII, SIZES, SPACING, TEXT_VARIANTS } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { computeMaxFontSize, MAX_COLUMN_COUNT, type GridLayout } from './gridLayout';
+
+const CHECK_SIZE = 14;
+
+interface OptionTileProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  /** Every label of the grid, so that all its tiles use one font size. */
+  allLabels: readonly string[];
+  layout: GridLayout;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function OptionTile({ role, label, allLabels, layout, isSelected, onPress }: OptionTileProps) {
+  const { colors, textScale } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = layout.columnCount === MAX_COLUMN_COUNT;
+  const labelWidth = layout.tileWidth - 2 * SPACING.xs - (isNarrow ? 0 : CHECK_SIZE + SPACING.sm);
+  const fontSize = Math.min(
+    TEXT_VARIANTS.action.fontSize * Math.min(textScale * fontScale, MAX_COMBINED_TEXT_SCALE),
+    computeMaxFontSize(allLabels, labelWidth),
+  );
+  const fill = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+
+  return (
+    <Touchable
+      role={role}
+      label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, fill, { width: layout.tileWidth, height: layout.tileHeight }]}
+    >
+      {isSelected && (
+        <View style={isNarrow && styles.cornerCheck}>
+          <Icon name="check" size={CHECK_SIZE} color="onPrimary" />
+        </View>
+      )}
+      <AppText
+        variant="action"
+        color={isSelected ? 'onPrimary' : 'text'}
+        isFixedSize
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    borderRadius: RADII.tile,
+    borderWidth: SIZES.border,
+  },
+  cornerCheck: { position: 'absolute', top: 3, right: 7 },
+});

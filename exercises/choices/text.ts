@@ -1,0 +1,6 @@
+export const CHOICE_TEXT = {
+  confirm: 'Confirm',
+  practice: 'Practice',
+  formatProgress: (questionNumber: number, questionCount: number) => `${questionNumber} of ${questionCount}`,
+  scrollHint: 'Scroll for more answers',
+};
