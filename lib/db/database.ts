@@ -63,7 +63,8 @@ async function openConnection(file: DatabaseFile): Promise<SqlConnection> {
     await migrateDatabase(connection);
     return connection;
   } catch (error) {
-    await connection.closeAsync();
+    // The caller needs the kind of the original error, even if closing fails too.
+    await connection.closeAsync().catch(() => undefined);
     throw error;
   }
 }

@@ -4,12 +4,10 @@ import type { DatabaseFile, SqlConnection, SqlValue } from '@/types/storage';
 
 export const CACHED_DATABASE_URI = 'file:///cache/fivefold.db';
 
-/** `Database.export` reopens the database, which resets these. */
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'cell_size_check', 'max_page_count'];
 const DEFAULT_MAX_PAGE_COUNT = 0xfffffffe;
 
 export interface SqlJsDatabaseFile extends DatabaseFile {
-  /** The committed bytes. Empty if the file does not exist. Rolls back an open transaction. */
+  /** The committed bytes. Empty if the file does not exist. Throws during a transaction. */
   readBytes(): Uint8Array;
   /** Closes the open connection, if any, and replaces the file. */
   replaceBytes(bytes: Uint8Array): void;
@@ -25,9 +23,14 @@ export function createSqlJsDatabaseFile(initialBytes: Uint8Array = new Uint8Arra
   let openDatabase: Database | null = null;
   let isStorageFull = false;
 
+  function readBytes() {
+    return openDatabase && isReadable(openDatabase) ? openDatabase.export() : closedBytes.slice();
+  }
+
   function closeDatabase() {
     if (!openDatabase) return;
-    closedBytes = openDatabase.export();
+    rollBackTransaction(openDatabase);
+    closedBytes = readBytes();
     openDatabase.close();
     openDatabase = null;
   }
@@ -57,7 +60,7 @@ export function createSqlJsDatabaseFile(initialBytes: Uint8Array = new Uint8Arra
     async open() {
       const sqlJs = await initSqlJs();
       closeDatabase();
-      openDatabase = new sqlJs.Database(Uint8Array.from(closedBytes));
+      openDatabase = new sqlJs.Database(closedBytes);
       if (isStorageFull) applyPageLimit();
       return createConnection(openDatabase);
     },
@@ -69,7 +72,7 @@ export function createSqlJsDatabaseFile(initialBytes: Uint8Array = new Uint8Arra
       assertClosed(openDatabase);
       replaceBytes(new Uint8Array());
     },
-    readBytes: () => (openDatabase ? exportOpenDatabase(openDatabase) : Uint8Array.from(closedBytes)),
+    readBytes,
     replaceBytes,
     setStorageFull(isFull) {
       isStorageFull = isFull;
@@ -97,11 +100,17 @@ function selectRows<Row>(database: Database, sql: string, parameters: SqlValue[]
   }
 }
 
-function exportOpenDatabase(database: Database): Uint8Array {
-  const assignments = CONNECTION_PRAGMAS.map(
-    (name) => `PRAGMA ${name} = ${database.exec(`PRAGMA ${name}`)[0].values[0][0]}`,
-  );
-  const bytes = database.export();
-  database.exec(assignments.join('; '));
-  return bytes;
+function rollBackTransaction(database: Database) {
+  // SAVEPOINT opens a transaction unless one is open already, so the ROLLBACK is valid in both cases.
+  database.exec('SAVEPOINT closing; ROLLBACK');
+}
+
+/** sql.js exports through SQLite, which can neither export nor write to a file without a readable header and schema. */
+function isReadable(database: Database): boolean {
+  try {
+    database.exec('SELECT 1 FROM sqlite_schema LIMIT 1');
+    return true;
+  } catch {
+    return false;
+  }
 }
