@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PACKAGE_TESTS, TEST_DOMAINS } from '@/constants/tests';
 
