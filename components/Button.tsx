@@ -14,6 +14,7 @@ const VARIANT_COLORS = {
   outline: { fill: 'surface', border: 'border', content: 'text' },
   danger: { fill: 'dangerTint', border: 'dangerTint', content: 'danger' },
   onBrand: { fill: 'onBrand', border: 'onBrand', content: 'brand' },
+  brand: { fill: 'brand', border: 'brand', content: 'onBrand' },
   disabled: { fill: 'border', border: 'border', content: 'textSecondary' },
 } satisfies Record<string, Record<'fill' | 'border' | 'content', ColorName>>;
 

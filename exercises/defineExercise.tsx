@@ -1,5 +1,6 @@
 import { useState, type ComponentType } from 'react';
 
+import type { ExerciseTraits } from '@/lib/session/runnerTypes';
 import type { PracticeFeedback, RoundContext } from '@/types/exercise';
 import type { TestKey, TestScore } from '@/types/records';
 
@@ -22,16 +23,12 @@ export interface ReviewViewProps {
 }
 
 /** What the runner needs to know about an exercise, apart from its rounds. */
-interface ExerciseDescription {
+interface ExerciseDescription extends ExerciseTraits {
   /** At most 3 short steps. They are also the text of "Read aloud". */
   getInstructionSteps(context: Pick<RoundContext, 'recallMode'>): string[];
   /** The drawing on the instruction card. It fills its parent. */
   Illustration: ComponentType;
-  /** A timed exercise resumes after a countdown, and restarts after more than 2 minutes in the background. */
-  isTimed: boolean;
-  /** The scored round starts a study phase, so the runner advances the word list cursor first. */
-  advancesWordList?: boolean;
-  /** For an exercise that recalls the stimuli of `sourceTestKey`: shows them again after a late resume. */
+  /** `View` shows the stimuli of `sourceTestKey` again. */
   review?: { sourceTestKey: TestKey; View: ComponentType<ReviewViewProps> };
 }
 

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RenderErrorBoundary({ children }: { children: ReactNode }) {
+  return children;
+}

@@ -1,0 +1,33 @@
+export const HOME_TEXT = {
+  personCaption: 'Results for',
+  switchPerson: (name: string) => `${name}, switch person`,
+  settings: 'Settings',
+
+  emptyTitle: 'Your first test',
+  emptyMessage: 'No tests yet — take your first package to set a baseline.',
+  latestScore: 'Latest score',
+  openLatestResults: (score: string, status: string) => `Latest score ${score}, ${status}. See results`,
+  lastTest: (daysAgo: string) => `Last test ${daysAgo}.`,
+  baselineProgress: (count: number, required: number) => `Baseline: ${count} of ${required} tests`,
+  startTest: 'Start test',
+  resumeTest: 'Resume test',
+  startNewTest: 'Start a new test',
+  openSession: (packageLabel: string) => `A ${packageLabel} package is unfinished.`,
+
+  history: 'History',
+  historyEmpty: 'Your change over time',
+  historySummary: (testCount: string) => `${testCount} so far`,
+  screening: 'Screening',
+  screeningEmpty: '11 questions, about 3 minutes',
+  screeningSummary: (timeAgo: string) => `Last taken ${timeAgo}`,
+  riskProfile: 'Risk profile',
+  riskProfileEmpty: 'Known risk factors, and what you can change',
+  riskProfileSummary: (timeAgo: string) => `Saved ${timeAgo}`,
+  riskIndex: (label: string) => `Risk Index ${label}`,
+  report: 'Report for your doctor',
+  reportSummary: 'A summary to print or share',
+
+  profileOverdueTitle: 'Time to refresh the risk profile',
+  profileOverdueMessage: 'It is more than a year old, and health and habits change.',
+  refreshProfile: 'Refresh risk profile',
+};

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { saveCompletedSession } from '@/test/builders/saveCompletedSession';
+import { createOnboardedDevice, renderApp } from '@/test/support/renderApp';
+
+async function renderHomeWithScores(scores: number[]) {
+  const { person, repository, services } = await createOnboardedDevice();
+  for (const score of scores) {
+    await saveCompletedSession(repository, { personId: person.id, score, completedAt: '2026-12-13T09:00:00.000Z' });
+  }
+  await renderApp(services);
+}
+
+it('invites a person without sessions to set a baseline', async () => {
+  await renderHomeWithScores([]);
+
+  expect(screen.getByText('No tests yet — take your first package to set a baseline.')).toBeOnTheScreen();
+});
+
+it('counts the first session as 1 of 3 toward the baseline', async () => {
+  await renderHomeWithScores([70]);
+
+  expect(screen.getByText(/1 of 3/)).toBeOnTheScreen();
+});
+
+it('shows the days since the last session', async () => {
+  await renderHomeWithScores([70]);
+
+  expect(screen.getByText('Last test 28 days ago.')).toBeOnTheScreen();
+});
+
+it('acceptance check 4: shows Attention for 60 after 70, 72 and 74', async () => {
+  await renderHomeWithScores([70, 72, 74, 60]);
+
+  expect(screen.getByRole('button', { name: 'Latest score 60, Attention. See results' })).toBeOnTheScreen();
+});
+
+it('acceptance check 5: shows Stable for 71 after 70, 72 and 74', async () => {
+  await renderHomeWithScores([70, 72, 74, 71]);
+
+  expect(screen.getByRole('button', { name: 'Latest score 71, Stable. See results' })).toBeOnTheScreen();
+});
+
+it('shows Improving for 81 after 70, 72 and 74', async () => {
+  await renderHomeWithScores([70, 72, 74, 81]);
+
+  expect(screen.getByRole('button', { name: 'Latest score 81, Improving. See results' })).toBeOnTheScreen();
+});
