@@ -33,9 +33,11 @@ describe.each<[string, (repository: Repository) => Promise<unknown>]>([
   ['deleteSession', (repository) => repository.deleteSession(completedSessionIds[0])],
   ['deleteAllRecords', (repository) => repository.deleteAllRecords()],
 ])('%s', (_name, write) => {
+  /** Omits the VACUUM that follows the commit of an erasure. */
   async function listStatements(): Promise<string[]> {
     const database = await openTestDatabase(seededBytes);
-    return (await database.recordStatements(() => write(database.repository))).map(({ sql }) => sql);
+    const statements = await database.recordStatements(() => write(database.repository));
+    return statements.map(({ sql }) => sql).filter((sql) => sql !== 'VACUUM');
   }
 
   it('is one transaction', async () => {

@@ -31,7 +31,7 @@ export function createRepository(database: Database): Repository {
       }),
 
     deleteAllRecords: () =>
-      database.runTransaction(async (connection) => {
+      database.runErasure(async (connection) => {
         await connection.runAsync('DELETE FROM persons', []);
         await writeSettings(connection, DEFAULT_SETTINGS);
       }),

@@ -30,7 +30,7 @@ export function createPersonRepository(database: Database): PersonRepository {
       }),
 
     deletePerson: (personId) =>
-      database.runTransaction(async (connection) => {
+      database.runErasure(async (connection) => {
         await connection.runAsync(
           `UPDATE app_settings SET active_person_id = (SELECT id FROM persons WHERE id <> ?1 ORDER BY rowid LIMIT 1)
            WHERE active_person_id = ?1`,
