@@ -1,0 +1,35 @@
+export interface LocalTime {
+  year: number;
+  /** 0 for January. */
+  monthIndex: number;
+  dayOfMonth: number;
+  /** 0 for Monday. */
+  weekdayIndex: number;
+  minuteOfDay: number;
+}
+
+/**
+ * `timeZone` defaults to the device's current one. Uses a new `Intl.DateTimeFormat`, because Hermes' `Date` keeps the
+ * time zone that the process started in.
+ */
+export function getLocalTime(epochMs: number, timeZone?: string): LocalTime {
+  const formatted = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+  }).format(epochMs);
+  // `formatToParts` differs between Hermes' platforms; the order of the numbers in en-US does not.
+  const [month, dayOfMonth, year, hour, minute] = formatted.split(/\D+/).map(Number);
+  return {
+    year,
+    monthIndex: month - 1,
+    dayOfMonth,
+    weekdayIndex: (new Date(Date.UTC(year, month - 1, dayOfMonth)).getUTCDay() + 6) % 7,
+    // With `hour12: false`, some engines write the hour after midnight as 24.
+    minuteOfDay: (hour % 24) * 60 + minute,
+  };
+}
