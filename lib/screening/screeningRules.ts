@@ -1,0 +1,18 @@
+import { SCREENING_QUESTIONS } from '@/constants/text/screening';
+import type { ScreeningAnswer } from '@/types/records';
+
+export const DOCTOR_ADVICE_FLAGGED_COUNT = 3;
+
+/** Only "yes" is flagged. "Sometimes" is shown but not counted. */
+export function countFlaggedAnswers(answers: readonly ScreeningAnswer[]): number {
+  return answers.filter((answer) => answer === 'yes').length;
+}
+
+export function isDoctorAdvised(flaggedCount: number): boolean {
+  return flaggedCount >= DOCTOR_ADVICE_FLAGGED_COUNT;
+}
+
+/** The topics of the questions that were given `answer`, in question order. */
+export function listTopicsByAnswer(answers: readonly ScreeningAnswer[], answer: ScreeningAnswer): string[] {
+  return SCREENING_QUESTIONS.filter((_question, index) => answers[index] === answer).map(({ topic }) => topic);
+}
