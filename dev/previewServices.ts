@@ -16,7 +16,7 @@ import { BrowserTimePicker } from './standIns/BrowserTimePicker';
 /** Real SQLite, clock and ids, with stand-ins for what a browser lacks. `query` selects a scenario. */
 export async function createPreviewServices(query: URLSearchParams): Promise<Services> {
   const scenarioName = query.get('scenario');
-  const databaseFile = createBrowserDatabaseFile(scenarioName === null ? 'fivefold.db' : 'scenario.db');
+  const databaseName = scenarioName === null ? 'fivefold.db' : 'scenario.db';
   const services: Services = {
     appVersion: packageJson.version,
     clock,
@@ -27,7 +27,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     notifications: createFakeNotifications(),
     printer: browserPrinter,
     speech: browserSpeech,
-    storage: createStorageService(databaseFile),
+    storage: createStorageService(createBrowserDatabaseFile(databaseName)),
     TimePicker: BrowserTimePicker,
     hideSplashScreen() {},
     keepScreenAwake: () => () => {},
@@ -36,6 +36,6 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
   if (scenarioName === null) return services;
 
   const scenario = getScenario(scenarioName);
-  await seedScenario(databaseFile, scenario, query);
+  await seedScenario(databaseName, scenario, query);
   return scenario.injectFault?.(services) ?? services;
 }
