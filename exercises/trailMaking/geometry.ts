@@ -11,7 +11,7 @@ export interface Size {
 export function computeDistance(first: Point, second: Point): number {
   const deltaX = second.x - first.x;
   const deltaY = second.y - first.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  return (deltaX * deltaX + deltaY * deltaY) ** 0.5;
 }
 
 export function computePathLength(path: readonly Point[]): number {
@@ -29,7 +29,8 @@ export function computeDistanceToSegment(point: Point, start: Point, end: Point)
   const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
   if (projection <= 0) return computeDistance(point, start);
   if (projection >= lengthSquared) return computeDistance(point, end);
-  return Math.abs(computeCrossProduct(start, end, point)) / Math.sqrt(lengthSquared);
+  const crossProduct = computeCrossProduct(start, end, point);
+  return ((crossProduct * crossProduct) / lengthSquared) ** 0.5;
 }
 
 /** False for segments that only share an end point. */

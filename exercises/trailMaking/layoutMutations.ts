@@ -1,5 +1,4 @@
 import type { Random } from '@/lib/random';
-import { clampValue } from '@/lib/statistics';
 
 import type { Point, Size } from './geometry';
 import { isLineClear, isNodeClearOfLines, isNodeSpaced, NODE_RADIUS } from './layoutRules';
@@ -12,7 +11,7 @@ export interface MutationContext extends Size {
   random: Random;
 }
 
-/** Changes a valid path at random. Returns null if the change breaks a spacing, clearance or crossing rule. */
+/** Changes a valid path at random. Returns null if the change breaks a bounds, spacing, clearance or crossing rule. */
 export function mutatePath(path: readonly Point[], context: MutationContext): Point[] | null {
   const { random } = context;
   const firstIndex = random.nextInteger(0, path.length - 1);
@@ -47,11 +46,12 @@ function reorderNode(path: readonly Point[], fromIndex: number, toIndex: number)
 function moveNode(path: readonly Point[], nodeIndex: number, context: MutationContext): Point[] | null {
   const { width, height, minSpacing, random } = context;
   const maxOffset = minSpacing * random.nextFloat();
+  const x = path[nodeIndex].x + (2 * random.nextFloat() - 1) * maxOffset;
+  const y = path[nodeIndex].y + (2 * random.nextFloat() - 1) * maxOffset;
+  if (x < NODE_RADIUS || x > width - NODE_RADIUS || y < NODE_RADIUS || y > height - NODE_RADIUS) return null;
+
   const mutated = path.slice();
-  mutated[nodeIndex] = {
-    x: clampValue(path[nodeIndex].x + (2 * random.nextFloat() - 1) * maxOffset, NODE_RADIUS, width - NODE_RADIUS),
-    y: clampValue(path[nodeIndex].y + (2 * random.nextFloat() - 1) * maxOffset, NODE_RADIUS, height - NODE_RADIUS),
-  };
+  mutated[nodeIndex] = { x, y };
   return isNodeSpaced(mutated, nodeIndex, minSpacing) &&
     isNodeClearOfLines(mutated, nodeIndex) &&
     isLineClear(mutated, nodeIndex) &&

@@ -49,7 +49,8 @@ function computeSpiralPenalty(path: readonly Point[]): number {
     const turn = Math.sign(computeCrossProduct(path[index - 2], path[index - 1], path[index]));
     runLength = turn === previousTurn ? runLength + 1 : 1;
     previousTurn = turn;
-    if (runLength > MAX_SAME_TURN_RUN_LENGTH) penalty++;
+    // Exactly collinear nodes are left over from the grid, and would hide a run.
+    if (turn === 0 || runLength > MAX_SAME_TURN_RUN_LENGTH) penalty++;
   }
   return penalty;
 }
