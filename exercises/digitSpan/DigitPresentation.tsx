@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { StageMessage } from '@/exercises/timing/StageMessage';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { DIGIT_SPAN_TEXT } from './text';
 
@@ -45,9 +45,7 @@ export function DigitPresentation({ phase, sequence, digitIndex }: DigitPresenta
 }
 
 function Digit({ digit }: { digit: number }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(String(digit));
-  }, [digit]);
+  useAnnouncement(String(digit));
 
   return (
     <View accessible role="img" aria-label={DIGIT_SPAN_TEXT.formatDigit(digit)}>

@@ -77,7 +77,7 @@ export function TrailBoard({ nodes, visitedCount, wrongNodeIndex, onLayout, onNo
       onResponderEnd={clearDragOrigin}
       onResponderTerminate={clearDragOrigin}
     >
-      <View style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, styles.content]}>
         <Svg width="100%" height="100%" aria-hidden>
           <Polyline
             points={formatPoints(nodes.slice(0, visitedCount))}
@@ -104,12 +104,7 @@ export function TrailBoard({ nodes, visitedCount, wrongNodeIndex, onLayout, onNo
 }
 
 const styles = StyleSheet.create({
-  // box-only makes the board the target of every touch, so locationX and locationY are board coordinates.
-  board: {
-    flex: 1,
-    minWidth: MIN_BOARD_SIDE,
-    minHeight: MIN_BOARD_SIDE,
-    pointerEvents: 'box-only',
-    userSelect: 'none',
-  },
+  board: { flex: 1, minWidth: MIN_BOARD_SIDE, minHeight: MIN_BOARD_SIDE, userSelect: 'none' },
+  // Leaves the board as the target of every touch, so locationX and locationY are board coordinates.
+  content: { pointerEvents: 'none' },
 });

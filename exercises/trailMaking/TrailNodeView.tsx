@@ -66,8 +66,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: NODE_RADIUS,
     borderWidth: BORDER_WIDTH,
-    cursor: 'pointer',
-    pointerEvents: 'box-only',
   },
   label: { fontSize: 24, lineHeight: 30 },
   ring: {

@@ -40,7 +40,7 @@ export function TrailView({ stimuli, context, isPaused, onComplete }: ExerciseVi
 
   function handleLayout(event: LayoutChangeEvent) {
     const { width, height } = event.nativeEvent.layout;
-    // A hidden view measures 0 × 0.
+    // The board has this minimum size, but measures 0 × 0 while its screen is detached.
     if (Math.min(width, height) < MIN_BOARD_SIDE) return;
     // A new size moves every node, so a trail in progress keeps its layout while that still fits on the card.
     const isLayoutFitting =
