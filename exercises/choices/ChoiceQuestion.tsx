@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { InputGuard } from '@/components/InputGuard';
 import { SPACING } from '@/constants/theme';
-import type { RoundContext } from '@/types/exercise';
+import type { Hand } from '@/types/records';
 
 import { AnswerGrid, type GridPicture } from './AnswerGrid';
 import { CHOICE_TEXT } from './text';
 
 interface ChoiceQuestionProps {
-  context: Pick<RoundContext, 'round' | 'dominantHand'>;
+  dominantHand: Hand;
   questionIndex: number;
   questionCount: number;
   title: string;
@@ -22,7 +22,7 @@ interface ChoiceQuestionProps {
 
 /** One single-choice question. Confirm is disabled until one of `options` is selected. */
 export function ChoiceQuestion(props: ChoiceQuestionProps) {
-  const { context, questionIndex, questionCount, title, picture, options, selection, onSelect, onConfirm } = props;
+  const { dominantHand, questionIndex, questionCount, title, picture, options, selection, onSelect, onConfirm } = props;
   const selectedOptions = options.filter((option) => option === selection);
 
   return (
@@ -36,14 +36,10 @@ export function ChoiceQuestion(props: ChoiceQuestionProps) {
         options={options}
         selectedOptions={selectedOptions}
         onSelect={onSelect}
-        caption={
-          context.round === 'practice'
-            ? CHOICE_TEXT.practice
-            : CHOICE_TEXT.formatProgress(questionIndex + 1, questionCount)
-        }
+        caption={questionCount > 1 ? CHOICE_TEXT.formatProgress(questionIndex + 1, questionCount) : undefined}
         confirmKey={{
           label: CHOICE_TEXT.confirm,
-          dominantHand: context.dominantHand,
+          dominantHand,
           isDisabled: selectedOptions.length === 0,
           onPress: onConfirm,
         }}

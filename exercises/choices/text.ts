@@ -1,6 +1,5 @@
 export const CHOICE_TEXT = {
   confirm: 'Confirm',
-  practice: 'Practice',
   formatProgress: (questionNumber: number, questionCount: number) => `${questionNumber} of ${questionCount}`,
   scrollHint: 'Scroll for more answers',
 };

@@ -27,7 +27,7 @@ export function EmotionView(props: ExerciseViewProps<FaceQuestion[], FaceQuestio
 
   return (
     <ChoiceQuestion
-      context={context}
+      dominantHand={context.dominantHand}
       questionIndex={questionIndex}
       questionCount={questions.length}
       title={EMOTION_TEXT.question}

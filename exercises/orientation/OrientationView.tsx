@@ -48,7 +48,7 @@ export function OrientationView(props: ExerciseViewProps<Question[], Orientation
 
   return (
     <ChoiceQuestion
-      context={context}
+      dominantHand={context.dominantHand}
       questionIndex={questionIndex}
       questionCount={questions.length}
       title={ORIENTATION_TEXT.questions[kind]}
