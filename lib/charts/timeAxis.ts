@@ -1,0 +1,89 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { format } from 'date-fns/format';
+
+const DAY_MS = 86_400_000;
+const LABEL_GAP_CHARACTERS = 2;
+
+export interface TimeRange {
+  start: number;
+  end: number;
+}
+
+export interface TimeTick {
+  epochMs: number;
+  label: string;
+}
+
+interface TickInterval {
+  /** The shortest distance between two ticks. */
+  dayCount: number;
+  labelLength: number;
+  listDates(range: TimeRange): Date[];
+  formatLabel(date: Date): string;
+}
+
+function createDayInterval(step: number): TickInterval {
+  return {
+    dayCount: step,
+    labelLength: 6,
+    listDates: (range) => eachDayOfInterval(range, { step }),
+    formatLabel: (date) => format(date, 'd MMM'),
+  };
+}
+
+function createMonthInterval(step: number): TickInterval {
+  return {
+    dayCount: step * 30 - 2,
+    labelLength: 4,
+    listDates: (range) => eachMonthOfInterval(range).filter((date) => date.getMonth() % step === 0),
+    formatLabel: (date) => format(date, date.getMonth() === 0 ? 'yyyy' : 'MMM'),
+  };
+}
+
+function createYearInterval(step: number): TickInterval {
+  return {
+    dayCount: step * 365,
+    labelLength: 4,
+    listDates: (range) => eachYearOfInterval(range).filter((date) => date.getFullYear() % step === 0),
+    formatLabel: (date) => format(date, 'yyyy'),
+  };
+}
+
+/** From the shortest to the longest. */
+const TICK_INTERVALS = [
+  ...[1, 2, 7, 14].map(createDayInterval),
+  ...[1, 2, 3, 6].map(createMonthInterval),
+  ...[1, 2, 5, 10, 20].map(createYearInterval),
+];
+
+/**
+ * Ticks on local calendar boundaries, at the shortest interval whose labels fit on an axis that is `characterCapacity`
+ * characters wide. If that leaves fewer than 2 ticks, the ends of `range` are labelled instead.
+ */
+export function computeTimeTicks(range: TimeRange, characterCapacity: number): TimeTick[] {
+  if (range.start === range.end) return [{ epochMs: range.start, label: format(range.start, 'd MMM yyyy') }];
+
+  const dayCount = (range.end - range.start) / DAY_MS;
+  const interval = TICK_INTERVALS.find(
+    (candidate) => (candidate.dayCount / dayCount) * characterCapacity >= candidate.labelLength + LABEL_GAP_CHARACTERS,
+  );
+  const ticks = interval ? listIntervalTicks(range, interval) : [];
+  if (ticks.length >= 2) return ticks;
+
+  const pattern = getEndLabelPattern(dayCount);
+  return [range.start, range.end].map((epochMs) => ({ epochMs, label: format(epochMs, pattern) }));
+}
+
+function listIntervalTicks(range: TimeRange, interval: TickInterval): TimeTick[] {
+  return interval
+    .listDates(range)
+    .filter((date) => date.getTime() >= range.start)
+    .map((date) => ({ epochMs: date.getTime(), label: interval.formatLabel(date) }));
+}
+
+function getEndLabelPattern(dayCount: number): string {
+  if (dayCount < 1) return 'd MMM, HH:mm';
+  return dayCount < 365 ? 'd MMM' : 'MMM yyyy';
+}
