@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { SUSTAINED_CHANGE_TEXT } from '@/constants/text/sustainedChange';
+import { describeDecline } from '@/lib/explanation/describeSustainedChange';
+import type { SustainedChange } from '@/lib/scoring/sustainedChange';
+
+import { AppText } from './AppText';
+import { Notice } from './Notice';
+
+interface SustainedChangeNoticeProps {
+  change: SustainedChange;
+  /** Usually an outline `Button` that opens the report. */
+  children?: ReactNode;
+}
+
+export function SustainedChangeNotice({ change, children }: SustainedChangeNoticeProps) {
+  return (
+    <Notice
+      tone="warning"
+      icon="arrow-trend-down"
+      title={SUSTAINED_CHANGE_TEXT.title}
+      message={change.declines.map(describeDecline).join('\n')}
+    >
+      <AppText variant="caption" color="textSecondary">
+        {SUSTAINED_CHANGE_TEXT.advice}
+      </AppText>
+      {children}
+    </Notice>
+  );
+}
