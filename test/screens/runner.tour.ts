@@ -1,0 +1,52 @@
+import { pressButton, test } from '@/test/browser/fixtures';
+import { advanceUntilVisible, runWithPausedClock } from '@/test/browser/players/pausedClock';
+import { enterScoredRound, playTest } from '@/test/browser/playTest';
+
+test.beforeEach(({ page }) => page.clock.install());
+
+test('interruptions', async ({ page, openScenario, capture }) => {
+  async function setVisibility(visibilityState: DocumentVisibilityState) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+
+  await openScenario('open-session', { test: 'trail_making_a', hand: 'left' });
+  await pressButton(page, 'Resume test');
+  await enterScoredRound(page, 'trail_making_a');
+  await pressButton(page, 'Pause');
+  await capture('runner-paused');
+  await pressButton(page, 'Quit');
+  await capture('runner-quit-dialog');
+  await pressButton(page, 'Keep going');
+  await runWithPausedClock(page, async () => {
+    await pressButton(page, 'Resume');
+    await capture('runner-countdown');
+  });
+
+  await setVisibility('hidden');
+  await page.clock.fastForward('03:00');
+  await setVisibility('visible');
+  await pressButton(page, 'Resume');
+  await capture('runner-restart');
+});
+
+test('late resume', async ({ page, openScenario, capture }) => {
+  await openScenario('open-session', { test: 'orientation', minutesAgo: '45' });
+  await pressButton(page, 'Resume test');
+  await capture('runner-review-intro');
+  await pressButton(page, 'Show the words');
+  await runWithPausedClock(page, async () => {
+    await advanceUntilVisible(page, page.getByText('Word 2 of 8'));
+    await capture('runner-review');
+  });
+});
+
+test('failed save', async ({ page, openScenario, capture }) => {
+  await openScenario('storage-full', { test: 'trail_making_a' });
+  await pressButton(page, 'Resume test');
+  await playTest(page, 'trail_making_a');
+  await page.getByText('Not saved yet').waitFor();
+  await capture('runner-save-failed');
+});
