@@ -41,7 +41,9 @@ it('acceptance check 2: runs 7 Quick tests, then shows five domains and "No base
     'Test 7 of 7: Delayed Word Recall',
   ]);
   expect(screen.getByText('No baseline')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/Memory 100, Attention \d+, Planning 100, Orientation 100, Emotions \d+/)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/Memory 100, Attention \d+, Planning 100, Orientation 100, Emotions \d+/),
+  ).toBeOnTheScreen();
 });
 
 it('acceptance check 3: runs all 10 Standard tests in order', async () => {

@@ -10,7 +10,10 @@ function collectProblems(page: Page, baseUrl: string): string[] {
   const problems: string[] = [];
   page.on('console', (message) => message.type() === 'error' && problems.push(`console: ${message.text()}`));
   page.on('pageerror', (error) => problems.push(`uncaught: ${error.message}`));
-  page.on('request', (request) => new URL(request.url()).origin !== baseUrl && problems.push(`request: ${request.url()}`));
+  page.on(
+    'request',
+    (request) => new URL(request.url()).origin !== baseUrl && problems.push(`request: ${request.url()}`),
+  );
   return problems;
 }
 
@@ -51,6 +54,8 @@ test('a left-handed user completes Standard with typed recall', async ({ page, b
 
   await playPackage(page, 'standard');
 
-  await expect(page.getByRole('img', { name: /Memory 100, Attention \d+, Planning \d+, Orientation 100/ })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /Memory 100, Attention \d+, Planning \d+, Orientation 100/ }),
+  ).toBeVisible();
   expect(problems).toEqual([]);
 });
