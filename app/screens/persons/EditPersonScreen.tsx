@@ -1,5 +1,16 @@
 import { Screen } from '@/components/Screen';
+import { PERSON_FORM_TEXT } from '@/constants/text/persons';
+import { useAppState } from '@/contexts/appStore';
+import type { ScreenProps } from '@/types/navigation';
 
-export function EditPersonScreen() {
-  return <Screen title="EditPerson">{null}</Screen>;
+import { PersonForm } from './PersonForm';
+
+export function EditPersonScreen({ navigation, route }: ScreenProps<'EditPerson'>) {
+  const person = useAppState((state) => state.persons.find(({ id }) => id === route.params.personId));
+
+  return (
+    <Screen title={PERSON_FORM_TEXT.editTitle}>
+      {person && <PersonForm key={person.id} person={person} onSaved={() => navigation.popToTop()} />}
+    </Screen>
+  );
 }
