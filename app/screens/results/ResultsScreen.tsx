@@ -1,5 +1,52 @@
-import { Screen } from '@/components/Screen';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
-export function ResultsScreen() {
-  return <Screen title="Results">{null}</Screen>;
+import { Button } from '@/components/Button';
+import { DisclaimerFooter } from '@/components/DisclaimerFooter';
+import { MessageState } from '@/components/MessageState';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { RESULTS_TEXT } from '@/constants/text/results';
+import { useActivePerson } from '@/hooks/useActivePerson';
+import { useSessionResults } from '@/hooks/useSessionResults';
+import type { ScreenProps } from '@/types/navigation';
+
+import { AbandonedResults } from './AbandonedResults';
+import { CompletedResults } from './CompletedResults';
+
+export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
+  const { sessionId, isJustCompleted = false } = route.params;
+  const person = useActivePerson();
+  const query = useSessionResults(sessionId);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // popTo returns to History if it is in the stack, and otherwise replaces this screen with it.
+  const openHistory = () => navigation.popTo('History');
+  const homeButton = <Button label={RESULTS_TEXT.openHome} icon="house" onPress={() => navigation.popToTop()} />;
+
+  return (
+    <Screen title={RESULTS_TEXT.title} subtitle={person.name}>
+      <QueryView query={query}>
+        {(results) => (
+          <ScreenBody scrollRef={scrollRef} footer={homeButton}>
+            {results.kind === 'completed' && (
+              <CompletedResults
+                comparison={results.comparison}
+                isContextEditable={isJustCompleted}
+                onScrollTo={(y) => scrollRef.current?.scrollTo({ y })}
+                onOpenTest={(testKey) => navigation.push('ExerciseHistory', { testKey })}
+              />
+            )}
+            {results.kind === 'abandoned' && <AbandonedResults session={results.session} results={results.results} />}
+            {results.kind === 'missing' && (
+              <MessageState icon="trash-can" title={RESULTS_TEXT.missingTitle} message={RESULTS_TEXT.missingMessage} />
+            )}
+            <Button label={RESULTS_TEXT.openHistory} icon="chart-line" variant="secondary" onPress={openHistory} />
+            <DisclaimerFooter />
+          </ScreenBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }
