@@ -57,7 +57,7 @@ export interface UserAction {
   run(simulation: Simulation): Promise<void>;
 }
 
-export function isOpen({ state }: { state: SessionState }): boolean {
+function isOpen({ state }: { state: SessionState }): boolean {
   return state === 'in_progress' || state === 'paused';
 }
 
