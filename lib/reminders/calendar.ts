@@ -1,3 +1,4 @@
+import { formatDate } from '@/lib/format/dates';
 import { getLocalTime } from '@/lib/localTime';
 
 const MS_PER_MINUTE = 60_000;
@@ -36,4 +37,15 @@ function toWallClockMs(date: CalendarDate, minuteOfDay: number): number {
 function getUtcOffsetMs(epochMs: number, timeZone: string): number {
   const localTime = getLocalTime(epochMs, timeZone);
   return toWallClockMs(localTime, localTime.minuteOfDay) - epochMs;
+}
+
+/** `time` is `HH:mm`. */
+export function parseTime(time: string): { hour: number; minute: number; minuteOfDay: number } {
+  const [hour, minute] = time.split(':').map(Number);
+  return { hour, minute, minuteOfDay: hour * 60 + minute };
+}
+
+/** "10 January 2027" */
+export function formatCalendarDate({ year, monthIndex, dayOfMonth }: CalendarDate): string {
+  return formatDate(new Date(year, monthIndex, dayOfMonth, 12).getTime());
 }

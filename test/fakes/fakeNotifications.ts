@@ -31,7 +31,7 @@ export function createFakeNotifications(promptAnswer: 'granted' | 'denied' = 'gr
     async openSystemSettings() {
       fake.systemSettingsOpenCount += 1;
     },
-    listScheduledIdentifiers: async () => [...fake.scheduled.keys()],
+    listPending: async () => [...fake.scheduled.values()],
     async schedule(notification) {
       fake.scheduled.set(notification.identifier, notification);
       return notification.identifier;
@@ -39,6 +39,7 @@ export function createFakeNotifications(promptAnswer: 'granted' | 'denied' = 'gr
     async cancel(identifier) {
       fake.scheduled.delete(identifier);
     },
+    cancelAll: async () => fake.scheduled.clear(),
     subscribeToTaps(listener) {
       tapListener = listener;
       if (launchTarget !== null) listener(launchTarget);
