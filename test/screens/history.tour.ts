@@ -1,0 +1,144 @@
+import type { Page } from '@playwright/test';
+
+import { pressButton, test } from '@/test/browser/fixtures';
+import { openHistory, selectOption, swipeLeft } from '@/test/browser/historyActions';
+import { studyWords } from '@/test/browser/players/wordRecall';
+import { playTest } from '@/test/browser/playTest';
+
+const DAY_MS = 86_400_000;
+
+/** Reloads, with the same records, on a device whose clock has moved by `dayCount`. */
+async function shiftClock(page: Page, dayCount: number) {
+  await page.clock.install({ time: Date.now() + dayCount * DAY_MS });
+  await page.reload();
+}
+
+async function abandonOpenSession(page: Page) {
+  await pressButton(page, 'Start a new test');
+  await page.getByRole('switch').click();
+  await pressButton(page, 'Begin');
+  await pressButton(page, 'Abandon and start new');
+  await pressButton(page, /^Quit/);
+  await pressButton(page, 'Quit package');
+}
+
+function scrollToEntries(page: Page) {
+  return page.getByRole('heading', { name: 'Tests and screenings' }).evaluate((element) => element.scrollIntoView());
+}
+
+for (const scenario of ['new-user', 'one-session', 'two-sessions', 'same-day', 'steady-year', 'single-dip']) {
+  test(`history: ${scenario}`, async ({ page, openScenario, capture }) => {
+    await openScenario(scenario);
+    await openHistory(page);
+    await capture(`history-${scenario}`);
+  });
+}
+
+for (const scenario of ['long-gap', 'slow-decline', '120-sessions', '1200-sessions']) {
+  test(`history: all of ${scenario}`, async ({ page, openScenario, capture }) => {
+    await openScenario(scenario);
+    await openHistory(page);
+    await selectOption(page, 'All');
+    await capture(`history-${scenario}`);
+  });
+}
+
+test('history: a domain with an earlier point selected', async ({ page, openScenario, capture }) => {
+  await openScenario('steady-year');
+  await openHistory(page);
+  await selectOption(page, '6 months');
+  await selectOption(page, 'Planning');
+  for (let stepCount = 0; stepCount < 3; stepCount++) await pressButton(page, 'Previous test');
+  await capture('history-domain');
+});
+
+test('history: an empty range', async ({ page, openScenario, capture }) => {
+  await openScenario('steady-year');
+  await shiftClock(page, 400);
+  await openHistory(page);
+  await capture('history-empty-range');
+});
+
+test('history: only abandoned sessions', async ({ page, openScenario, capture }) => {
+  await openScenario('open-session');
+  await abandonOpenSession(page);
+  await openHistory(page);
+  await capture('history-abandoned');
+});
+
+test('history: a late typed session with context, after the clock was set back', async ({
+  page,
+  openScenario,
+  capture,
+}) => {
+  await openScenario('steady-year', { test: 'word_recall_delayed', recallMode: 'typed', minutesAgo: '200000' });
+  await shiftClock(page, -100);
+  await pressButton(page, 'Resume test');
+  await pressButton(page, 'Show the words');
+  await studyWords(page);
+  await playTest(page, 'word_recall_delayed');
+  await page.getByRole('checkbox', { name: 'Slept badly' }).click();
+  await page.getByRole('checkbox', { name: 'No glasses' }).click();
+  await page.getByRole('textbox', { name: 'A short note' }).fill('The builders were next door all morning.');
+  await pressButton(page, 'See History');
+  await capture('history-clock-set-back');
+
+  await selectOption(page, 'Memory');
+  await pressButton(page, /^Immediate Word Recall/);
+  await capture('exercise-history-mixed-recall');
+});
+
+test('history: deletion', async ({ page, openScenario, capture }) => {
+  await openScenario('improving');
+  await openHistory(page);
+  await swipeLeft(page, page.getByRole('button', { name: /Screening · self/ }).first());
+  await capture('history-delete-screening');
+  await pressButton(page, 'Keep it');
+
+  await pressButton(page, 'Edit');
+  await scrollToEntries(page);
+  await capture('history-editing');
+  const deleteButtons = page.getByRole('button', { name: /^Delete .*(Quick|Standard)/ });
+  await deleteButtons.nth(1).click();
+  await capture('history-delete-session');
+  await pressButton(page, 'Keep it');
+  await deleteButtons.nth(3).click();
+  await capture('history-delete-baseline-session');
+});
+
+test('history: deletion of one of three sessions', async ({ page, openScenario, capture }) => {
+  await openScenario('long-gap');
+  await openHistory(page);
+  await swipeLeft(page, page.getByRole('button', { name: /Score \d+/ }));
+  await capture('history-delete-only-baseline');
+});
+
+test('exercise history', async ({ page, openScenario, capture }) => {
+  await openScenario('steady-year');
+  await openHistory(page);
+  await pressButton(page, /^Each exercise/);
+  await capture('exercise-history-reaction-time');
+  for (const name of ['Go/No-Go', 'Sequential Planning', 'Emotion Recognition']) {
+    await selectOption(page, name);
+    await capture(`exercise-history-${name.toLowerCase().replace(/\W+/g, '-')}`);
+  }
+});
+
+test('exercise history: no results, and an empty range', async ({ page, openScenario, capture }) => {
+  await openScenario('one-session');
+  await shiftClock(page, 200);
+  await openHistory(page);
+  await pressButton(page, /^Each exercise/);
+  await selectOption(page, '6 months');
+  await capture('exercise-history-empty-range');
+
+  await openScenario('open-session', { test: 'trail_making_a' });
+  await abandonOpenSession(page);
+  await openHistory(page);
+  await page
+    .getByRole('button', { name: /Standard.*Abandoned/ })
+    .last()
+    .click();
+  await pressButton(page, /^Go\/No-Go/);
+  await capture('exercise-history-empty');
+});
