@@ -16,8 +16,7 @@ export const DIGIT_SPAN_TEXT = {
   formatResponse: (response: number[]) =>
     response.length === 0 ? 'Nothing entered yet' : `You entered ${response.join(', ')}`,
   practiceFeedback: {
-    success:
-      'You entered the numbers in order. In the test the list grows until it is too long, as it will for anyone.',
+    success: 'You entered the numbers in order. In the test the list keeps growing, and it is meant to become hard.',
     formatMismatch: (sequence: number[], response: number[]) =>
       `The numbers were ${sequence.join(', ')}, and you entered ${response.join(', ')}. Enter them in the order you saw them.`,
   },

@@ -14,8 +14,8 @@ export function GoNoGoIllustration() {
     <Svg width="100%" height="100%" viewBox="0 0 320 170">
       <Rect x={22} y={12} width={116} height={116} rx={22} fill={colors.surface} />
       <Circle cx={80} cy={70} r={36} fill={SIGNAL_COLORS.go} />
-      <TapDrawing x={102} y={76} />
-      <DrawingText x={70} y={150} fontSize={19}>
+      <TapDrawing x={94} y={78} />
+      <DrawingText x={80} y={150} fontSize={19}>
         {GO_NO_GO_TEXT.drawingCaptions.go}
       </DrawingText>
 

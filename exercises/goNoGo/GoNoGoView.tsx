@@ -26,7 +26,8 @@ export function GoNoGoView({ stimuli, context, isPaused, onComplete }: ExerciseV
   return (
     <ResponseArea
       prompt={GO_NO_GO_TEXT.prompt}
-      completedCount={trials.length}
+      trialName={GO_NO_GO_TEXT.trialName}
+      trialNumber={Math.min(trials.length + 1, stimuli.signals.length)}
       trialCount={stimuli.signals.length}
       dominantHand={context.dominantHand}
       onTouch={(timestampMs) => dispatch({ type: 'touched', timestampMs })}

@@ -1,6 +1,7 @@
 export const GO_NO_GO_TEXT = {
   steps: ['Tap as soon as you see a green circle.', 'Do not tap for a red square. It goes away by itself.'],
   prompt: 'Tap green. Leave red.',
+  trialName: 'Shape',
   leadIn: 'Get ready',
   signals: { go: 'Green circle', no_go: 'Red square' },
   drawingCaptions: { go: 'Tap', no_go: 'Do not tap' },

@@ -22,8 +22,8 @@ export function ReactionIllustration() {
 
       <Rect x={184} y={12} width={116} height={116} rx={22} fill={colors.surface} />
       <Circle cx={242} cy={70} r={36} fill={colors.primary} />
-      <TapDrawing x={264} y={76} />
-      <DrawingText x={232} y={150} fontSize={19}>
+      <TapDrawing x={256} y={78} />
+      <DrawingText x={242} y={150} fontSize={19}>
         {REACTION_TEXT.drawingCaptions.tap}
       </DrawingText>
     </Svg>

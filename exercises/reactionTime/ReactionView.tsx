@@ -9,10 +9,10 @@ import { StageMessage } from '@/exercises/timing/StageMessage';
 import { useTimedPhases } from '@/exercises/timing/useTimedPhases';
 
 import {
-  countCompletedTrials,
   createReactionState,
   getIntervalOutcome,
   getPhaseDurationMs,
+  getTrialNumber,
   reduceReaction,
   type ReactionTrial,
 } from './reducer';
@@ -37,7 +37,8 @@ export function ReactionView(props: ExerciseViewProps<ReactionStimuli, ReactionT
   return (
     <ResponseArea
       prompt={REACTION_TEXT.prompt}
-      completedCount={countCompletedTrials(trials)}
+      trialName={REACTION_TEXT.circle}
+      trialNumber={getTrialNumber(state)}
       trialCount={stimuli.trialCount}
       dominantHand={context.dominantHand}
       onTouch={(timestampMs) => dispatch({ type: 'touched', timestampMs })}

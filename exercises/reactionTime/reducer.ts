@@ -57,7 +57,13 @@ export function getIntervalOutcome({ phase, trials }: ReactionState): ReactionOu
   return phase === 'interval' ? trials[trials.length - 1].outcome : null;
 }
 
-export function countCompletedTrials(trials: ReactionTrial[]): number {
+/** 1-based. The interval belongs to the trial before it. */
+export function getTrialNumber({ phase, trials }: ReactionState): number {
+  const isTrialOpen = phase === 'waiting' || phase === 'stimulus';
+  return countCompletedTrials(isTrialOpen ? trials : trials.slice(0, -1)) + 1;
+}
+
+function countCompletedTrials(trials: ReactionTrial[]): number {
   return trials.filter((trial) => trial.reactionMs !== null).length;
 }
 

@@ -17,7 +17,9 @@ const PAD_HEIGHT = 96;
 
 interface ResponseAreaProps {
   prompt: string;
-  completedCount: number;
+  /** What is counted in "3 of 10". */
+  trialName: string;
+  trialNumber: number;
   trialCount: number;
   dominantHand: Hand;
   /** Receives the uptime of each touch-down. */
@@ -28,7 +30,7 @@ interface ResponseAreaProps {
 
 /** A card that takes a touch anywhere. Its pad suggests a position for the dominant hand, clear of the stimulus. */
 export function ResponseArea(props: ResponseAreaProps) {
-  const { prompt, completedCount, trialCount, dominantHand, onTouch, children } = props;
+  const { prompt, trialName, trialNumber, trialCount, dominantHand, onTouch, children } = props;
   const { clock, playTapHaptic } = useServices();
   const { colors } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
@@ -54,9 +56,14 @@ export function ResponseArea(props: ResponseAreaProps) {
       </AppText>
       <View style={styles.stage}>{children}</View>
       <View style={dominantHand === 'right' ? styles.rightHandedFooter : styles.leftHandedFooter}>
-        <AppText variant="bodyBold" color="textSecondary" isCentered isFixedSize style={styles.progress}>
-          {RESPONSE_AREA_TEXT.formatProgress(Math.min(completedCount + 1, trialCount), trialCount)}
-        </AppText>
+        <View accessible style={styles.progress}>
+          <AppText variant="caption" color="textSecondary" isFixedSize>
+            {trialName}
+          </AppText>
+          <AppText variant="heading" isFixedSize>
+            {RESPONSE_AREA_TEXT.formatProgress(trialNumber, trialCount)}
+          </AppText>
+        </View>
         <View
           {...createActivationProps(RESPONSE_AREA_TEXT.pad, () => onTouch(clock.getUptimeMs()))}
           style={[styles.pad, { backgroundColor: isPressed ? colors.primary : colors.primaryTint }]}
@@ -78,7 +85,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   rightHandedFooter: { flexDirection: 'row', alignItems: 'center' },
   leftHandedFooter: { flexDirection: 'row-reverse', alignItems: 'center' },
-  progress: { flex: 2 },
+  progress: { flex: 2, alignItems: 'center' },
   pad: {
     flex: 3,
     height: PAD_HEIGHT,

@@ -10,9 +10,9 @@ const HAND_PATH =
 export function TapDrawing({ x, y }: { x: number; y: number }) {
   const { colors } = useTheme();
   return (
-    <G transform={`translate(${x} ${y})`}>
-      <Path d={HAND_PATH} fill={colors.surface} stroke={colors.text} strokeWidth={2.5} strokeLinejoin="round" />
-      <Path d="M7 26v10M20 28v9M32.5 31v8" stroke={colors.text} strokeWidth={2.5} strokeLinecap="round" />
+    <G transform={`translate(${x} ${y}) scale(0.8)`}>
+      <Path d={HAND_PATH} fill={colors.surface} stroke={colors.text} strokeWidth={3} strokeLinejoin="round" />
+      <Path d="M7 26v10M20 28v9M32.5 31v8" stroke={colors.text} strokeWidth={3} strokeLinecap="round" />
     </G>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/theme';
 import type { ExerciseViewProps } from '@/exercises/defineExercise';
+import { StageMessage } from '@/exercises/timing/StageMessage';
 import { usePausableTimeout } from '@/exercises/timing/usePausableTimeout';
 import { useStopwatch } from '@/exercises/timing/useStopwatch';
 
@@ -13,6 +14,7 @@ import { getTrailHint } from './hint';
 import { MIN_BOARD_SIDE } from './layoutGrid';
 import { createTrailState, createTrailTrial, reduceTrail, type TrailTrial } from './reducer';
 import { createTrailNodes, TIMEOUTS_MS, type TrailStimuli } from './stimuli';
+import { TRAIL_TEXT } from './text';
 import { TrailBoard } from './TrailBoard';
 
 const BOARD_PADDING = SPACING.sm;
@@ -51,16 +53,20 @@ export function TrailView({ stimuli, context, isPaused, onComplete }: ExerciseVi
   return (
     <View style={styles.container}>
       <Card style={styles.card}>
-        <TrailBoard
-          nodes={nodes}
-          visitedCount={visitedCount}
-          wrongNodeIndex={mistake?.type === 'wrong_node' ? mistake.nodeIndex : null}
-          onLayout={handleLayout}
-          onNodeTap={(nodeIndex, timestampMs) =>
-            dispatch({ type: 'node_tapped', nodeIndex, elapsedMs: getElapsedMs(timestampMs) })
-          }
-          onDrag={() => dispatch({ type: 'dragged' })}
-        />
+        {phase === 'timed_out' ? (
+          <StageMessage {...TRAIL_TEXT.timeoutNotice} />
+        ) : (
+          <TrailBoard
+            nodes={nodes}
+            visitedCount={visitedCount}
+            wrongNodeIndex={mistake?.type === 'wrong_node' ? mistake.nodeIndex : null}
+            onLayout={handleLayout}
+            onNodeTap={(nodeIndex, timestampMs) =>
+              dispatch({ type: 'node_tapped', nodeIndex, elapsedMs: getElapsedMs(timestampMs) })
+            }
+            onDrag={() => dispatch({ type: 'dragged' })}
+          />
+        )}
       </Card>
       <View aria-live="polite" style={styles.hint}>
         <AppText variant="bodyBold" color={mistake ? 'warning' : 'textSecondary'} isCentered isFixedSize>
@@ -73,6 +79,6 @@ export function TrailView({ stimuli, context, isPaused, onComplete }: ExerciseVi
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.sm },
-  card: { flex: 1, padding: BOARD_PADDING },
+  card: { flex: 1, justifyContent: 'center', padding: BOARD_PADDING },
   hint: { height: 24 },
 });

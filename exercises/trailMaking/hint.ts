@@ -8,7 +8,7 @@ export function getTrailHint({ stimuli, phase, visitedCount, mistake }: TrailSta
   const { hints } = TRAIL_TEXT;
   const { labels } = stimuli;
   if (phase === 'completed') return hints.completed;
-  if (phase === 'timed_out') return hints.timedOut;
+  if (phase === 'timed_out') return '';
   if (mistake?.type === 'drag') return hints.drag;
   if (visitedCount === 0) return mistake ? hints.wrongStart : hints.start;
   if (mistake) return hints.formatWrongNode(labels[visitedCount - 1]);

@@ -1,6 +1,6 @@
 import { createRandom } from '@/lib/random';
 
-import { computePathLength, type Point, type Size } from './geometry';
+import { computeDistance, computePathLength, type Point, type Size } from './geometry';
 import { computeCellSide, createGridPath } from './layoutGrid';
 import { mutatePath } from './layoutMutations';
 import { computeLayoutPenalty } from './layoutPenalty';
@@ -8,7 +8,6 @@ import { MIN_NODE_SPACING } from './layoutRules';
 
 /** Keeps any two paths on one board within 5% of each other. */
 const LENGTH_TOLERANCE = 0.024;
-/** The spacing that spreads nodes evenly over a large board, as a multiple of `computeCellSide`. */
 const SPACING_RATIO = 0.85;
 const MIXING_STEP_COUNT = 1000;
 const MAX_REFINING_STEP_COUNT = 4000;
@@ -27,10 +26,9 @@ interface TrailLayoutOptions extends Size {
 export function createTrailLayout({ nodeCount, seed, width, height }: TrailLayoutOptions): Point[] {
   const board = { width, height };
   const random = createRandom(seed);
-  const minSpacing = Math.max(MIN_NODE_SPACING, SPACING_RATIO * computeCellSide(nodeCount, board));
-  const context = { ...board, minSpacing, random };
   let path = createGridPath(nodeCount, board);
   const targetLength = computePathLength(path);
+  const context = { ...board, minSpacing: computeMinSpacing(path, board), random };
 
   function proposePath(): Point[] | null {
     const mutated = mutatePath(path, context);
@@ -54,4 +52,10 @@ export function createTrailLayout({ nodeCount, seed, width, height }: TrailLayou
 
   // The random flip removes the grid's bias towards a start at the top.
   return random.nextFloat() < 0.5 ? path : path.map(({ x, y }) => ({ x, y: height - y }));
+}
+
+/** Grows with the board, to spread the nodes evenly, and stays below the grid's spacing, so that they can move. */
+function computeMinSpacing(gridPath: Point[], board: Size): number {
+  const lineLengths = gridPath.slice(1).map((node, previousIndex) => computeDistance(gridPath[previousIndex], node));
+  return Math.max(MIN_NODE_SPACING, SPACING_RATIO * Math.min(computeCellSide(gridPath.length, board), ...lineLengths));
 }

@@ -1,18 +1,23 @@
 const SPEED_STEP = 'Go as fast as you can without mistakes.';
 
+/** No-break spaces keep the series on one line. */
+function formatSeries(...labels: string[]): string {
+  return labels.join(',\u00A0');
+}
+
 export const TRAIL_TEXT = {
   steps: {
-    a: ['Start at 1.', 'Tap the numbers in order: 1, 2, 3 and so on.', SPEED_STEP],
-    b: ['Start at 1.', 'Tap numbers and letters in turn: 1, A, 2, B and so on.', SPEED_STEP],
+    a: ['Start at 1.', `Tap the numbers in order: ${formatSeries('1', '2', '3')} and so on.`, SPEED_STEP],
+    b: ['Start at 1.', `Tap numbers and letters in turn: ${formatSeries('1', 'A', '2', 'B')} and so on.`, SPEED_STEP],
   },
   board: 'Trail board',
   formatVisitedNode: (label: string) => `${label}, joined`,
+  timeoutNotice: { title: 'Time is up', message: 'That is all for this trail.' },
   hints: {
     start: 'Start at 1',
     wrongStart: 'Not that one. Start at 1.',
     drag: 'Lift your finger and tap each one.',
     completed: 'All joined',
-    timedOut: 'That is all the time for this one.',
     formatNext: (label: string) => `Now tap ${label}`,
     formatLast: (label: string) => `Finish at ${label}`,
     formatWrongNode: (lastVisitedLabel: string) => `Not that one. Carry on from ${lastVisitedLabel}.`,

@@ -22,6 +22,7 @@ function advanceUntilImage(page: Page, name: string | RegExp) {
 
 test('reaction time', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'reaction_time' });
+  await pressButton(page, 'Resume test');
   await capture('reaction-instructions');
   await startPausedRound(page, 'Try a practice round');
   await capture('reaction-practice');
@@ -40,6 +41,7 @@ test('reaction time', async ({ page, openScenario, capture }) => {
 
 test('go/no-go, left-handed', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'go_no_go', hand: 'left' });
+  await pressButton(page, 'Resume test');
   await capture('go-no-go-instructions');
   await startPausedRound(page, 'Try a practice round');
   await capture('go-no-go-practice');
@@ -55,6 +57,7 @@ test('go/no-go, left-handed', async ({ page, openScenario, capture }) => {
 
 test('trail making A', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'trail_making_a' });
+  await pressButton(page, 'Resume test');
   await capture('trail-a-instructions');
   await pressButton(page, 'Try a practice round');
   await tapTrailNodes(page, ['1']);
@@ -81,6 +84,7 @@ test('trail making A', async ({ page, openScenario, capture }) => {
 
 test('trail making B', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'trail_making_b' });
+  await pressButton(page, 'Resume test');
   await capture('trail-b-instructions');
   await pressButton(page, 'Try a practice round');
   await capture('trail-b-practice');
@@ -97,6 +101,7 @@ test('trail making B', async ({ page, openScenario, capture }) => {
 
 test('digit span', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'digit_span' });
+  await pressButton(page, 'Resume test');
   await capture('digit-span-instructions');
   await startPausedRound(page, 'Try a practice round');
   await capture('digit-span-practice');
