@@ -22,7 +22,7 @@ import { renderRound } from '@/test/support/renderRound';
 /** Returns the uptime of the frame that shows the circle. */
 async function advanceToCircleOnset(): Promise<number> {
   await advanceUntilVisible('Circle');
-  act(() => jest.advanceTimersToNextFrame());
+  act(() => jest.advanceTimersToNextTimer());
   return performance.now();
 }
 
@@ -103,7 +103,7 @@ describe('Go/No-Go', () => {
   });
 
   it('draws the signals as different shapes', async () => {
-    renderRound(goNoGo);
+    renderRound(goNoGo, { round: 'practice' });
 
     await advanceUntilVisible('Green circle');
     expect(screen.getByRole('img')).toHaveStyle({ width: 168, borderRadius: 84 });

@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -8,11 +9,11 @@ import { createInMemoryRepository } from '@/test/fakes/inMemoryRepository';
 import type { PracticeFeedback, RoundContext } from '@/types/exercise';
 import type { TestScore, TextSize } from '@/types/records';
 
-/** Renders one round of `exercise` without the runner. A scored round is the default. */
+/** Renders one round of `exercise` without the runner, and removes it when it completes. It is scored by default. */
 export function renderRound(exercise: Exercise, overrides: Partial<RoundContext> = {}, textSize: TextSize = 'normal') {
   const services = createFakeServices(createFakeStorage(createInMemoryRepository()));
-  const onPracticeComplete = jest.fn<void, [PracticeFeedback]>();
-  const onScoredComplete = jest.fn<void, [TestScore, string]>();
+  const onPracticeComplete = jest.fn<void, [PracticeFeedback]>(() => removeRound());
+  const onScoredComplete = jest.fn<void, [TestScore, string]>(() => removeRound());
   const context: RoundContext = {
     round: 'scored',
     seed: 1,
@@ -40,7 +41,8 @@ export function renderRound(exercise: Exercise, overrides: Partial<RoundContext>
     );
   }
 
-  const { rerender } = render(createElement(false));
+  const { rerender } = render(createElement(false), { wrapper: View });
+  const removeRound = () => rerender(<></>);
   return {
     services,
     onScoredComplete,
