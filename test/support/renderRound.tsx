@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ServicesContext } from '@/contexts/ServicesContext';
@@ -12,8 +13,8 @@ import type { TestScore, TextSize } from '@/types/records';
 /** Renders one round of `exercise` without the runner, and removes it when it completes. It is scored by default. */
 export function renderRound(exercise: Exercise, overrides: Partial<RoundContext> = {}, textSize: TextSize = 'normal') {
   const services = createFakeServices(createFakeStorage(createInMemoryRepository()));
-  const onPracticeComplete = jest.fn<void, [PracticeFeedback]>(() => removeRound());
-  const onScoredComplete = jest.fn<void, [TestScore, string]>(() => removeRound());
+  const onPracticeComplete = jest.fn<void, [PracticeFeedback]>();
+  const onScoredComplete = jest.fn<void, [TestScore, string]>();
   const context: RoundContext = {
     round: 'scored',
     seed: 1,
@@ -26,27 +27,34 @@ export function renderRound(exercise: Exercise, overrides: Partial<RoundContext>
     ...overrides,
   };
 
-  function createElement(isPaused: boolean) {
+  function Round({ isPaused }: { isPaused: boolean }) {
+    const [isComplete, setIsComplete] = useState(false);
+    if (isComplete) return null;
     return (
       <ServicesContext value={services}>
         <ThemeProvider appearance="light" textSize={textSize}>
           <exercise.RoundView
             context={context}
             isPaused={isPaused}
-            onPracticeComplete={onPracticeComplete}
-            onScoredComplete={onScoredComplete}
+            onPracticeComplete={(feedback) => {
+              onPracticeComplete(feedback);
+              setIsComplete(true);
+            }}
+            onScoredComplete={(score, trialsJson) => {
+              onScoredComplete(score, trialsJson);
+              setIsComplete(true);
+            }}
           />
         </ThemeProvider>
       </ServicesContext>
     );
   }
 
-  const { rerender } = render(createElement(false), { wrapper: View });
-  const removeRound = () => rerender(<></>);
+  const { rerender } = render(<Round isPaused={false} />, { wrapper: View });
   return {
     services,
     onScoredComplete,
-    setPaused: (isPaused: boolean) => rerender(createElement(isPaused)),
+    setPaused: (isPaused: boolean) => rerender(<Round isPaused={isPaused} />),
     getFeedback: () => onPracticeComplete.mock.lastCall?.[0],
     getScore: () => onScoredComplete.mock.lastCall?.[0],
     getTrials: () => JSON.parse(onScoredComplete.mock.lastCall?.[1] ?? 'null'),
