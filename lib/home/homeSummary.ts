@@ -1,3 +1,5 @@
+import type { SustainedChange } from '@/lib/scoring/sustainedChange';
+import { loadSustainedChangeSummary } from '@/lib/scoring/sustainedChangeSummary';
 import type { RiskProfile, Screening, Session } from '@/types/records';
 import type { Repository, SessionComparison } from '@/types/repository';
 
@@ -5,6 +7,7 @@ export interface HomeSummary {
   nowEpochMs: number;
   /** The latest completed session. */
   comparison: SessionComparison | null;
+  sustainedChange: SustainedChange | null;
   openSession: Session | null;
   screening: Screening | null;
   riskProfile: RiskProfile | null;
@@ -22,6 +25,10 @@ export async function loadHomeSummary(
     repository.getLatestScreening(personId),
     repository.listLatestRiskProfiles(personId, 1),
   ]);
-  const comparison = latestSession && (await repository.getSessionComparison(latestSession.id));
-  return { nowEpochMs, comparison, openSession, screening, riskProfile };
+  const [comparison, changeSummary] = await Promise.all([
+    latestSession && repository.getSessionComparison(latestSession.id),
+    latestSession && loadSustainedChangeSummary(repository, latestSession),
+  ]);
+  const sustainedChange = changeSummary?.kind === 'change' ? changeSummary.change : null;
+  return { nowEpochMs, comparison, sustainedChange, openSession, screening, riskProfile };
 }

@@ -46,3 +46,43 @@ it('shows Improving for 81 after 70, 72 and 74', async () => {
 
   expect(screen.getByRole('button', { name: 'Latest score 81, Improving. See results' })).toBeOnTheScreen();
 });
+
+it('says with Attention that sudden confusion needs urgent help', async () => {
+  await renderHomeWithScores([70, 72, 74, 60]);
+
+  expect(screen.getByText('Sudden confusion needs urgent medical help.')).toBeOnTheScreen();
+});
+
+it('gives the reason for a dip in one domain in raw units', async () => {
+  const { person, repository, services } = await createOnboardedDevice();
+  for (const orientation of [100, 100, 100, 80]) {
+    await saveCompletedSession(repository, { personId: person.id, domainScores: { orientation } });
+  }
+
+  await renderApp(services);
+
+  expect(
+    screen.getByText(/Orientation: one answer fewer than your usual\. A single dip is common\./),
+  ).toBeOnTheScreen();
+});
+
+it('shows a lasting change after three low months', async () => {
+  const { person, repository, services } = await createOnboardedDevice();
+  for (const [monthIndex, score] of [80, 80, 80, 70, 70, 70].entries()) {
+    const completedAt = new Date(Date.UTC(2026, monthIndex, 15)).toISOString();
+    await saveCompletedSession(repository, { personId: person.id, score, completedAt });
+  }
+
+  await renderApp(services);
+
+  expect(screen.getByText('A lasting change, worth discussing with a doctor')).toBeOnTheScreen();
+});
+
+it('shows an error, not an empty history, when a read fails', async () => {
+  const { repository, services } = await createOnboardedDevice();
+  jest.spyOn(repository, 'getLatestCompletedSession').mockRejectedValueOnce(new Error('read failed'));
+
+  await renderApp(services);
+
+  expect(screen.getByRole('heading', { name: 'This could not be opened' })).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { HomeHeader } from './HomeHeader';
 import { HomeLinks } from './HomeLinks';
+import { HomeNotices } from './HomeNotices';
 import { ScoreCard } from './ScoreCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -29,6 +30,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               onResume={(sessionId) => navigation.navigate('TestRunner', { sessionId })}
               onOpenResults={(sessionId) => navigation.navigate('Results', { sessionId })}
             />
+            <HomeNotices summary={summary} onOpen={(route) => navigation.navigate(route)} />
             <HomeLinks summary={summary} onOpen={(route) => navigation.navigate(route)} />
           </ScreenBody>
         )}

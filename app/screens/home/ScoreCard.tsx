@@ -6,10 +6,10 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
-import { BASELINE_SESSION_COUNT } from '@/constants/tests';
 import { HOME_TEXT } from '@/constants/text/home';
 import { PACKAGE_LABELS, STATUS_LABELS } from '@/constants/text/labels';
 import { BRAND_GRADIENT, RADII, SPACING } from '@/constants/theme';
+import { explainStatus } from '@/lib/explanation/explainStatus';
 import { formatDaysAgo } from '@/lib/format/dates';
 import { formatScore } from '@/lib/format/numbers';
 import type { HomeSummary } from '@/lib/home/homeSummary';
@@ -76,6 +76,7 @@ interface LatestScoreProps {
 function LatestScore({ comparison, nowEpochMs, onPress }: LatestScoreProps) {
   const { session } = comparison;
   const score = formatScore(session.compositeScore);
+  const { short, urgentAdvice } = explainStatus(comparison);
 
   return (
     <>
@@ -99,13 +100,16 @@ function LatestScore({ comparison, nowEpochMs, onPress }: LatestScoreProps) {
         </View>
         <RadarGlyph scores={session.domainScores} />
       </Touchable>
-      <View>
-        {session.status === 'no_baseline' && (
-          <AppText color="onBrand">
-            {HOME_TEXT.baselineProgress(session.completionOrder, BASELINE_SESSION_COUNT)}
+      <View accessible style={styles.explanation}>
+        <AppText color="onBrand">{`${short.reason} ${short.nextStep}`}</AppText>
+        {urgentAdvice !== null && (
+          <AppText variant="caption" color="onBrand">
+            {urgentAdvice}
           </AppText>
         )}
-        <AppText color="onBrand">{HOME_TEXT.lastTest(formatDaysAgo(session.completedAt, nowEpochMs))}</AppText>
+        <AppText variant="bodyBold" color="onBrand">
+          {HOME_TEXT.lastTest(formatDaysAgo(session.completedAt, nowEpochMs))}
+        </AppText>
       </View>
     </>
   );
@@ -114,7 +118,8 @@ function LatestScore({ comparison, nowEpochMs, onPress }: LatestScoreProps) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: 22, borderRadius: RADII.dialog },
   summary: { flexDirection: 'row', alignItems: 'center' },
-  emptyTitle: { flex: 1 },
+  emptyTitle: { flex: 1, paddingRight: SPACING.lg },
+  explanation: { gap: 6 },
   score: { flex: 1, gap: 2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   captionText: { flexShrink: 1 },
