@@ -6,7 +6,7 @@ import { TextField } from '@/components/TextField';
 
 import { useFormField, type FormFieldProps } from './useFormField';
 
-type InputProps = Omit<ComponentProps<typeof TextField>, 'ref' | 'value' | 'error' | 'onBlur'> & {
+type InputProps = Omit<ComponentProps<typeof TextField>, 'ref' | 'value' | 'error' | 'onBlur' | 'onChangeText'> & {
   inputRef?: RefObject<TextInput | null>;
   style?: StyleProp<ViewStyle>;
 };
@@ -15,7 +15,6 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   inputRef: externalInputRef,
-  onChangeText,
   style,
   ...inputProps
 }: FormFieldProps<Values, FieldPathByValue<Values, string>, Output> & InputProps) {
@@ -31,11 +30,6 @@ export function FormTextField<Values extends FieldValues, Output>({
     return () => subscription.remove();
   });
 
-  function handleChangeText(text: string) {
-    onChange(text);
-    onChangeText?.(text);
-  }
-
   return (
     <View ref={containerRef} collapsable={false} style={style}>
       <TextField
@@ -44,7 +38,7 @@ export function FormTextField<Values extends FieldValues, Output>({
         error={error}
         autoCorrect={false}
         autoComplete="off"
-        onChangeText={handleChangeText}
+        onChangeText={onChange}
         onBlur={onBlur}
         {...inputProps}
       />

@@ -39,7 +39,6 @@ export const PERSON_SWITCHER_TEXT = {
   subtitle: 'Choose whose results to show',
   add: 'Add a person',
   nameWithBirthYear: (name: string, birthYear: number) => `${name} (${birthYear})`,
-  born: (birthYear: number) => `Born ${birthYear}`,
   lastTest: (date: string) => `Last test ${date}`,
   noTests: 'No tests yet',
   testDue: 'Test due',

@@ -1,3 +1,4 @@
+import { computeSum } from '@/lib/statistics';
 import type { RiskIndex, RiskInput } from '@/types/records';
 import type { RiskFactor, RiskFactorKey } from '@/types/risk';
 
@@ -19,7 +20,7 @@ export function computeRiskScore(input: RiskInput): RiskScore {
   const factors = evaluateRiskRules(input)
     .filter((factor) => factor !== null)
     .sort((first, second) => second.points - first.points);
-  const points = factors.reduce((sum, factor) => sum + factor.points, 0);
+  const points = computeSum(factors.map((factor) => factor.points));
   return { points, index: getRiskIndex(points), factors };
 }
 

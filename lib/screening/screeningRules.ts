@@ -1,4 +1,4 @@
-import { SCREENING_QUESTIONS } from '@/constants/text/screening';
+import { SCREENING_QUESTIONS, type ScreeningQuestion } from '@/constants/text/screening';
 import type { ScreeningAnswer } from '@/types/records';
 
 export const DOCTOR_ADVICE_FLAGGED_COUNT = 3;
@@ -12,7 +12,14 @@ export function isDoctorAdvised(flaggedCount: number): boolean {
   return flaggedCount >= DOCTOR_ADVICE_FLAGGED_COUNT;
 }
 
-/** The topics of the questions that were given `answer`, in question order. */
+/** The questions that were given `answer`, in question order. */
+export function listQuestionsByAnswer(
+  answers: readonly ScreeningAnswer[],
+  answer: ScreeningAnswer,
+): ScreeningQuestion[] {
+  return SCREENING_QUESTIONS.filter((_question, index) => answers[index] === answer);
+}
+
 export function listTopicsByAnswer(answers: readonly ScreeningAnswer[], answer: ScreeningAnswer): string[] {
-  return SCREENING_QUESTIONS.filter((_question, index) => answers[index] === answer).map(({ topic }) => topic);
+  return listQuestionsByAnswer(answers, answer).map(({ topic }) => topic);
 }

@@ -7,7 +7,7 @@ import { PersonForm } from './PersonForm';
 export function AddPersonScreen({ navigation }: ScreenProps<'AddPerson'>) {
   return (
     <Screen title={PERSON_FORM_TEXT.addTitle}>
-      <PersonForm onSaved={() => navigation.popToTop()} />
+      <PersonForm onSaved={() => navigation.popTo('Home')} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ export function EditPersonScreen({ navigation, route }: ScreenProps<'EditPerson'
 
   return (
     <Screen title={PERSON_FORM_TEXT.editTitle}>
-      {person && <PersonForm key={person.id} person={person} onSaved={() => navigation.popToTop()} />}
+      {person && <PersonForm key={person.id} person={person} onSaved={() => navigation.popTo('Home')} />}
     </Screen>
   );
 }
