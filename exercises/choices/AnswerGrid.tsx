@@ -22,6 +22,7 @@ export interface GridPicture {
 interface AnswerGridProps {
   role: 'radio' | 'checkbox';
   options: readonly string[];
+  minColumnCount: number;
   selectedOptions: readonly string[];
   onSelect(option: string): void;
   confirmKey: ConfirmKey;
@@ -31,18 +32,17 @@ interface AnswerGridProps {
 }
 
 /** Fills its parent with an optional picture, the options and the confirm key. It scrolls only as a last resort. */
-export function AnswerGrid({
-  role,
-  options,
-  selectedOptions,
-  onSelect,
-  confirmKey,
-  caption,
-  picture,
-}: AnswerGridProps) {
+export function AnswerGrid(props: AnswerGridProps) {
+  const { role, options, minColumnCount, selectedOptions, onSelect, confirmKey, caption, picture } = props;
   const [{ width, height }, setSize] = useState(INITIAL_SIZE);
   const preferredPictureHeight = width * (picture?.preferredAspectRatio ?? 0);
-  const layout = computeGridLayout({ optionCount: options.length, width, height, preferredPictureHeight });
+  const layout = computeGridLayout({
+    optionCount: options.length,
+    minColumnCount,
+    width,
+    height,
+    preferredPictureHeight,
+  });
   const tiles = options.map((option) => (
     <OptionTile
       key={option}
@@ -56,7 +56,7 @@ export function AnswerGrid({
   ));
 
   return (
-    <View style={[styles.area, { gap: layout.gap }]} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <View style={[styles.area, { gap: layout.confirmGap }]} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.content}>
         {picture !== undefined && (
           <View style={styles.picture}>{picture.render({ width, height: layout.pictureHeight - SPACING.md })}</View>

@@ -8,6 +8,8 @@ import type { Hand } from '@/types/records';
 import { AnswerGrid, type GridPicture } from './AnswerGrid';
 import { CHOICE_TEXT } from './text';
 
+const MAX_SINGLE_COLUMN_OPTIONS = 7;
+
 interface ChoiceQuestionProps {
   dominantHand: Hand;
   questionIndex: number;
@@ -34,6 +36,7 @@ export function ChoiceQuestion(props: ChoiceQuestionProps) {
         role="radio"
         picture={picture}
         options={options}
+        minColumnCount={options.length > MAX_SINGLE_COLUMN_OPTIONS ? 2 : 1}
         selectedOptions={selectedOptions}
         onSelect={onSelect}
         caption={questionCount > 1 ? CHOICE_TEXT.formatProgress(questionIndex + 1, questionCount) : undefined}

@@ -8,6 +8,7 @@ import type { Hand } from '@/types/records';
 export interface ConfirmKey {
   label: string;
   dominantHand: Hand;
+  variant?: 'secondary';
   isDisabled?: boolean;
   onPress(): void;
 }

@@ -11,7 +11,14 @@ export function OptionShape({ x, y, isSelected }: { x: number; y: number; isSele
 
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Rect width={WIDTH} height={HEIGHT} rx={12} fill={isSelected ? colors.primary : colors.surface} />
+      <Rect
+        width={WIDTH}
+        height={HEIGHT}
+        rx={12}
+        fill={isSelected ? colors.primary : colors.surface}
+        stroke={isSelected ? colors.primary : colors.border}
+        strokeWidth={1.5}
+      />
       {isSelected ? (
         <G fill="none" stroke={colors.onPrimary} strokeLinecap="round" strokeLinejoin="round">
           <Path d="M18 18l5 5 9-10" strokeWidth={3} />

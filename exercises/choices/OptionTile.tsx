@@ -9,6 +9,11 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { computeMaxFontSize, MAX_COLUMN_COUNT, type GridLayout } from './gridLayout';
 
 const CHECK_SIZE = 14;
+/** A selected radio is tinted, so that it does not look like the Confirm key below it. */
+const SELECTED_COLORS = {
+  radio: { fill: 'primaryTint', content: 'primary' },
+  checkbox: { fill: 'primary', content: 'onPrimary' },
+} as const;
 
 interface OptionTileProps {
   role: 'radio' | 'checkbox';
@@ -29,8 +34,9 @@ export function OptionTile({ role, label, allLabels, layout, isSelected, onPress
     TEXT_VARIANTS.action.fontSize * Math.min(textScale * fontScale, MAX_COMBINED_TEXT_SCALE),
     computeMaxFontSize(allLabels, labelWidth),
   );
+  const { fill: selectedFill, content: selectedContent } = SELECTED_COLORS[role];
   const fill = isSelected
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    ? { backgroundColor: colors[selectedFill], borderColor: colors.primary, borderWidth: 2 }
     : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
@@ -43,12 +49,12 @@ export function OptionTile({ role, label, allLabels, layout, isSelected, onPress
     >
       {isSelected && (
         <View style={isNarrow && styles.cornerCheck}>
-          <Icon name="check" size={CHECK_SIZE} color="onPrimary" />
+          <Icon name="check" size={CHECK_SIZE} color={selectedContent} />
         </View>
       )}
       <AppText
         variant="action"
-        color={isSelected ? 'onPrimary' : 'text'}
+        color={isSelected ? selectedContent : 'text'}
         isFixedSize
         style={{ fontSize, lineHeight: fontSize * 1.25 }}
       >

@@ -1,7 +1,7 @@
 import { computeGridLayout } from './gridLayout';
 
 function layOutWords(width: number, height: number) {
-  return computeGridLayout({ optionCount: 16, width, height, preferredPictureHeight: 0 });
+  return computeGridLayout({ optionCount: 16, minColumnCount: 2, width, height, preferredPictureHeight: 0 });
 }
 
 describe('computeGridLayout', () => {
@@ -22,7 +22,13 @@ describe('computeGridLayout', () => {
   });
 
   it('adds columns to keep room for a picture', () => {
-    const layout = computeGridLayout({ optionCount: 6, width: 320, height: 460, preferredPictureHeight: 272 });
+    const layout = computeGridLayout({
+      optionCount: 6,
+      minColumnCount: 1,
+      width: 320,
+      height: 468,
+      preferredPictureHeight: 272,
+    });
 
     expect(layout).toMatchObject({ columnCount: 3, pictureHeight: 272 });
   });

@@ -2,11 +2,11 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { clampValue } from '@/lib/statistics';
 
 export const MAX_COLUMN_COUNT = 3;
-const MAX_ROW_COUNT = 8;
 const MAX_ROW_HEIGHT = 68;
 
 interface GridConstraints {
   optionCount: number;
+  minColumnCount: number;
   /** The area for the picture, the options and the confirm row. */
   width: number;
   height: number;
@@ -17,6 +17,8 @@ interface GridConstraints {
 export interface GridLayout {
   columnCount: number;
   gap: number;
+  /** The space above the confirm row. */
+  confirmGap: number;
   tileWidth: number;
   tileHeight: number;
   /** The height that remains above the grid. */
@@ -28,14 +30,16 @@ export interface GridLayout {
 
 /** Picks the fewest columns with which every option is visible without scrolling. */
 export function computeGridLayout(constraints: GridConstraints): GridLayout {
-  const { optionCount, preferredPictureHeight } = constraints;
-  for (let columnCount = Math.ceil(optionCount / MAX_ROW_COUNT); columnCount <= MAX_COLUMN_COUNT; columnCount++) {
+  const { optionCount, minColumnCount, preferredPictureHeight } = constraints;
+  // 4 options take 2 rows in both 2 and 3 columns.
+  const maxColumnCount = Math.min(MAX_COLUMN_COUNT, Math.ceil(optionCount / 2));
+  for (let columnCount = minColumnCount; columnCount < maxColumnCount; columnCount++) {
     const layout = layOutColumns(constraints, columnCount, false);
     if (!layout.isOverflowing && layout.pictureHeight >= preferredPictureHeight) return layout;
   }
-  const densestLayout = layOutColumns(constraints, MAX_COLUMN_COUNT, false);
-  if (!densestLayout.isOverflowing || optionCount % MAX_COLUMN_COUNT !== 1) return densestLayout;
-  const sharedRowLayout = layOutColumns(constraints, MAX_COLUMN_COUNT, true);
+  const densestLayout = layOutColumns(constraints, maxColumnCount, false);
+  if (!densestLayout.isOverflowing || optionCount % maxColumnCount !== 1) return densestLayout;
+  const sharedRowLayout = layOutColumns(constraints, maxColumnCount, true);
   return sharedRowLayout.isOverflowing ? densestLayout : sharedRowLayout;
 }
 
@@ -46,13 +50,15 @@ function layOutColumns(
 ): GridLayout {
   const gap = columnCount === MAX_COLUMN_COUNT ? SPACING.xs : SPACING.sm;
   const rowCount = Math.ceil(optionCount / columnCount) - (isLastOptionInConfirmRow ? 1 : 0);
-  const heightWithoutGaps = height - SIZES.button - rowCount * gap;
+  const confirmGap = isLastOptionInConfirmRow ? gap : gap + SPACING.sm;
+  const heightWithoutGaps = height - SIZES.button - confirmGap - (rowCount - 1) * gap;
   const fittedTileHeight = Math.floor((heightWithoutGaps - preferredPictureHeight) / rowCount);
   const tileHeight = clampValue(fittedTileHeight, SIZES.tapTarget, MAX_ROW_HEIGHT);
   const spareHeight = heightWithoutGaps - rowCount * tileHeight;
   return {
     columnCount,
     gap,
+    confirmGap,
     tileWidth: Math.floor((width - (columnCount - 1) * gap) / columnCount),
     tileHeight,
     pictureHeight: Math.max(0, spareHeight),

@@ -9,7 +9,7 @@ export const EMOTION_LABELS = {
 
 export const EMOTION_TEXT = {
   steps: ['Look at each of 12 faces.', 'Choose the feeling it shows, then tap Confirm.'],
-  question: 'How does this person feel?',
+  question: 'Which feeling is this?',
   formatFaceLabel: (faceNumber: number) => `Face ${faceNumber}`,
   practiceAnswer: 'Sleepy',
   practiceDistractors: ['Excited', 'Curious', 'Proud'],

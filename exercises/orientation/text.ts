@@ -31,6 +31,6 @@ export const ORIENTATION_TEXT = {
     season: 'What season is it?',
     day_of_month: 'What day of the month is it?',
   },
-  practiceCorrect: 'That is how it works. The 5 questions that follow are not timed.',
+  practiceCorrect: 'A day has 24 hours. The 5 questions that follow are not timed.',
   practiceWrong: 'A day has 24 hours. You can change your choice until you tap Confirm.',
 };

@@ -46,6 +46,6 @@ export function PegBoard({ state, onTapPeg }: { state: PuzzleState; onTapPeg(peg
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 4, flexDirection: 'row', gap: 0, padding: SPACING.sm },
+  board: { flex: 4, flexDirection: 'row', gap: 2, padding: SPACING.sm },
   peg: { flex: 1, borderRadius: RADII.tile },
 });

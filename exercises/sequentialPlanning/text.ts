@@ -13,8 +13,8 @@ function describePeg(board: Board, peg: Peg, liftedDisc: Disc | null): string {
 
 export const PLANNING_TEXT = {
   steps: [
-    'Match the goal in as few moves as you can.',
-    'Tap a peg to lift its top disc, then tap another peg.',
+    'Match the goal in the fewest moves.',
+    'Tap a peg to lift a disc, then another to drop it.',
     'A disc cannot go on a smaller one.',
   ],
   title: 'Match the goal',

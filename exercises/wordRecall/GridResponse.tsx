@@ -28,6 +28,7 @@ export function GridResponse({ options, state, dispatch, confirmKey }: GridRespo
       <AnswerGrid
         role="checkbox"
         options={options}
+        minColumnCount={2}
         selectedOptions={state.responses}
         onSelect={(word) => dispatch({ type: 'toggle_word', word })}
         confirmKey={confirmKey}

@@ -19,7 +19,16 @@ export function ImmediateRecallIllustration() {
     <Svg width="100%" height="100%" viewBox="0 0 320 180">
       <Rect x={48} y={28} width={100} height={60} rx={16} fill={colors.memory} opacity={0.25} />
       <Rect x={36} y={39} width={124} height={60} rx={16} fill={colors.memory} opacity={0.45} />
-      <Rect x={24} y={52} width={148} height={100} rx={18} fill={colors.surface} />
+      <Rect
+        x={24}
+        y={52}
+        width={148}
+        height={100}
+        rx={18}
+        fill={colors.surface}
+        stroke={colors.border}
+        strokeWidth={1.5}
+      />
       <Text x={98} y={106} fontFamily={FONTS.heavy} fontSize={32} textAnchor="middle" fill={colors.text}>
         {RECALL_TEXT.illustrationWord}
       </Text>
@@ -36,7 +45,7 @@ export function DelayedRecallIllustration() {
 
   return (
     <Svg width="100%" height="100%" viewBox="0 0 320 180">
-      <Circle cx={98} cy={90} r={46} fill={colors.surface} />
+      <Circle cx={98} cy={90} r={46} fill={colors.surface} stroke={colors.border} strokeWidth={1.5} />
       <G fill="none" strokeWidth={7} strokeLinecap="round" strokeLinejoin="round">
         <Path d="M42 64a62 62 0 1 1 0 52M36 40l5 25 25-5" stroke={colors.memory} />
         <Path d="M98 64v26l18 12" stroke={colors.text} />

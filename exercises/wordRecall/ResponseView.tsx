@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { InputGuard } from '@/components/InputGuard';
+import type { ConfirmKey } from '@/exercises/choices/ConfirmRow';
 import type { ExerciseViewProps } from '@/exercises/defineExercise';
 import { useStopwatch } from '@/exercises/timing/useStopwatch';
 
@@ -34,7 +35,8 @@ export function ResponseView({ question, exposures, stimuli, context, isPaused, 
     if (state.isFinished) reportTrial();
   }, [state.isFinished]);
 
-  const confirmKey = {
+  const confirmKey: ConfirmKey = {
+    variant: 'secondary',
     label: RECALL_TEXT.done,
     dominantHand: context.dominantHand,
     onPress: () => dispatch({ type: 'submit' }),

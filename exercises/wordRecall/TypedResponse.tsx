@@ -58,7 +58,7 @@ export function TypedResponse({ state, dispatch, confirmKey, isPaused }: TypedRe
               keyboardType={Platform.select({ android: 'visible-password' })}
             />
           </View>
-          <Button label={RECALL_TEXT.add} variant="secondary" onPress={addDraft} style={styles.addButton} />
+          <Button label={RECALL_TEXT.add} onPress={addDraft} style={styles.addButton} />
         </View>
         {warning !== null && <AppText color="warning">{warning}</AppText>}
         {entries.length === 0 && <AppText color="textSecondary">{RECALL_TEXT.noEntries}</AppText>}

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { pressButton, test } from '@/test/browser/fixtures';
 import { playEmotionRecognition } from '@/test/browser/players/emotionRecognition';
 import { answerOrientationQuestion, playOrientation } from '@/test/browser/players/orientation';
+import { pauseClock } from '@/test/browser/players/pausedClock';
 import { playSequentialPlanning, solvePuzzle } from '@/test/browser/players/sequentialPlanning';
 import {
   enterWords,
@@ -26,14 +27,9 @@ async function tourPractice(page: Page, capture: Capture, name: string, playPrac
   await pressButton(page, 'Start the test');
 }
 
-/** Stops the page's clock, so that a timed state lasts for its screenshots. */
-async function pauseClock(page: Page) {
-  await page.clock.setFixedTime(0);
-  await page.clock.pauseAt(1);
-}
-
 test('sequential planning', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'sequential_planning' });
+  await pressButton(page, 'Resume test');
   await tourPractice(page, capture, 'planning', () => playSequentialPlanning(page, 'practice'));
   await page.getByText(/^Puzzle 1 of 3/).waitFor();
   await solvePuzzle(page);
@@ -45,18 +41,23 @@ test('sequential planning', async ({ page, openScenario, capture }) => {
   await capture('planning-skip-offered');
   await pressButton(page, 'Skip this puzzle');
   await page.getByText(/^Puzzle 3 of 3/).waitFor();
-  await pressButton(page, /peg: small/);
-  await pressButton(page, /peg: (empty|large disc)$/);
-  await page
-    .getByRole('button', { name: /peg: (medium|large)/ })
-    .first()
-    .click();
+  const largerDiscPeg = page.getByRole('button', { name: /peg: (medium|large)/ }).first();
+  const isTower = !(await largerDiscPeg.isVisible());
+  if (isTower) {
+    await pressButton(page, /peg: small/);
+    await page
+      .getByRole('button', { name: /peg: empty/ })
+      .first()
+      .click();
+  }
+  await largerDiscPeg.click();
   await pressButton(page, /peg: small/);
   await capture('planning-illegal-move');
 });
 
 test('immediate word recall from a grid', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'word_recall_immediate' });
+  await pressButton(page, 'Resume test');
   await capture('recall-immediate-instructions');
   await pressButton(page, 'Try a practice round');
   const practiceWords = await studyWords(page);
@@ -82,6 +83,7 @@ test('immediate word recall from a grid', async ({ page, openScenario, capture }
 
 test('typed word recall, left-handed', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'word_recall_immediate', recallMode: 'typed', hand: 'left' });
+  await pressButton(page, 'Resume test');
   await pressButton(page, 'Try a practice round');
   await playWordRecallImmediate(page, 'practice');
   await pressButton(page, 'Start the test');
@@ -93,12 +95,14 @@ test('typed word recall, left-handed', async ({ page, openScenario, capture }) =
 
 test('delayed word recall', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'word_recall_delayed' });
+  await pressButton(page, 'Resume test');
   await tourPractice(page, capture, 'recall-delayed', () => playWordRecallDelayed(page, 'practice'));
   await capture('recall-delayed-grid');
 });
 
 test('orientation', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'orientation' });
+  await pressButton(page, 'Resume test');
   await tourPractice(page, capture, 'orientation', () => playOrientation(page, 'practice'));
   for (const name of ['year', 'month', 'weekday', 'part-of-day', 'season']) {
     await page.getByRole('radio').nth(2).click();
@@ -112,6 +116,7 @@ test.describe('near the equator', () => {
 
   test('orientation, left-handed', async ({ page, openScenario, capture }) => {
     await openScenario('open-session', { test: 'orientation', hand: 'left' });
+    await pressButton(page, 'Resume test');
     await pressButton(page, 'Try a practice round');
     await playOrientation(page, 'practice');
     await pressButton(page, 'Start the test');
@@ -122,6 +127,7 @@ test.describe('near the equator', () => {
 
 test('emotion recognition', async ({ page, openScenario, capture }) => {
   await openScenario('open-session', { test: 'emotion_recognition' });
+  await pressButton(page, 'Resume test');
   await tourPractice(page, capture, 'emotions', () => playEmotionRecognition(page, 'practice'));
   await page.getByRole('radio', { name: 'Surprised' }).click();
   await capture('emotions-face');
