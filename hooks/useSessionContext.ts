@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { CONTEXT_TAGS } from '@/constants/sessionContext';
-import { COMMON_TEXT } from '@/constants/text/common';
 import { RESULTS_TEXT } from '@/constants/text/results';
 import { useAppState } from '@/contexts/appStore';
 import type { ContextTag, Session, SessionContext } from '@/types/records';
@@ -42,7 +41,7 @@ export function useSessionContext(session: Session) {
       icon: 'triangle-exclamation',
       tone: 'warning',
       actions: [
-        { value: 'retry', label: COMMON_TEXT.tryAgain },
+        { value: 'retry', label: RESULTS_TEXT.saveAndLeave },
         { value: 'leave', label: RESULTS_TEXT.leaveWithoutSaving, variant: 'danger' },
       ],
       dismissLabel: RESULTS_TEXT.stay,

@@ -26,6 +26,7 @@ export const RESULTS_TEXT = {
   noteHint: (length: number, maxLength: number) => `${length} of ${maxLength} characters`,
   contextNotSaved: 'What you entered is not saved yet',
   contextNotSavedMessage: 'The phone’s storage may be full. Your scores are saved.',
+  saveAndLeave: 'Save and leave',
   leaveWithoutSaving: 'Leave without saving',
   stay: 'Stay here',
 
