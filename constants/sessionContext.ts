@@ -10,4 +10,4 @@ export const CONTEXT_TAGS: readonly ContextTag[] = [
 ];
 
 /** In UTF-16 code units. The report's page limit is tested with notes of this length. */
-export const MAX_NOTE_LENGTH = 140;
+export const MAX_NOTE_LENGTH = 120;

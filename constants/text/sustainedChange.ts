@@ -1,9 +1,14 @@
 export const SUSTAINED_CHANGE_TEXT = {
   title: 'A lasting change, worth discussing with a doctor',
-  composite: 'Overall score',
-  level: (metric: string, points: string, period: string) =>
-    `${metric}: about ${points} below your early results, ${period}.`,
-  slope: (metric: string, points: string, period: string) => `${metric}: falling by about ${points} a year, ${period}.`,
+  composite: 'overall score',
+  level: {
+    sentence: (period: string, sizes: string) => `Below your early results ${period}: ${sizes}.`,
+    size: (metric: string, points: string) => `${metric} by about ${points}`,
+  },
+  slope: {
+    sentence: (period: string, sizes: string) => `Falling ${period}: ${sizes}.`,
+    size: (metric: string, points: string) => `${metric} by about ${points} a year`,
+  },
   period: (start: string, end: string) => `from ${start} to ${end}`,
   advice: 'This is an observation, not a diagnosis. Sleep, mood, hearing and medicines can all affect scores.',
   noClearChange: 'No clear change',

@@ -1,17 +1,24 @@
-import { describeDecline, describeSustainedChangeSummary } from './describeSustainedChange';
+import { describeDeclines, describeSustainedChangeSummary } from './describeSustainedChange';
 
 const PERIOD = { startedAt: '2026-10-15T12:00:00.000Z', endedAt: '2026-12-15T12:00:00.000Z' };
 
-it('names the domain, the size and the period of a lower level', () => {
-  expect(describeDecline({ metric: 'memory', rule: 'level', points: 18.75, ...PERIOD })).toBe(
-    'Memory: about 19 points below your early results, from October 2026 to December 2026.',
-  );
+it('names the period once, then each domain and size', () => {
+  const sentences = describeDeclines({
+    declines: [
+      { metric: 'composite', rule: 'level', points: 9, ...PERIOD },
+      { metric: 'memory', rule: 'level', points: 18.75, ...PERIOD },
+    ],
+  });
+
+  expect(sentences).toEqual([
+    'Below your early results from October 2026 to December 2026: overall score by about 9 points, memory by about 19 points.',
+  ]);
 });
 
 it('gives a slope in points a year', () => {
-  expect(describeDecline({ metric: 'composite', rule: 'slope', points: 6.2, ...PERIOD })).toBe(
-    'Overall score: falling by about 6 points a year, from October 2026 to December 2026.',
-  );
+  expect(describeDeclines({ declines: [{ metric: 'memory', rule: 'slope', points: 6.2, ...PERIOD }] })).toEqual([
+    'Falling from October 2026 to December 2026: memory by about 6 points a year.',
+  ]);
 });
 
 it.each([

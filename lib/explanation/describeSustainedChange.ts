@@ -2,7 +2,7 @@ import { DOMAIN_LABELS } from '@/constants/text/labels';
 import { SUSTAINED_CHANGE_TEXT } from '@/constants/text/sustainedChange';
 import { formatMonthAndYear } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
-import type { Decline } from '@/lib/scoring/sustainedChange';
+import type { Decline, SustainedChange } from '@/lib/scoring/sustainedChange';
 import type { SustainedChangeSummary } from '@/lib/scoring/sustainedChangeSummary';
 
 /** One line without a full stop, for a caption or a heading. */
@@ -17,11 +17,18 @@ export function describeSustainedChangeSummary(summary: SustainedChangeSummary):
   }
 }
 
-/** One sentence with the domain, the size and the period. */
-export function describeDecline({ metric, rule, points, startedAt, endedAt }: Decline): string {
-  return SUSTAINED_CHANGE_TEXT[rule](
-    metric === 'composite' ? SUSTAINED_CHANGE_TEXT.composite : DOMAIN_LABELS[metric],
-    formatCount(Math.round(points), 'point'),
-    SUSTAINED_CHANGE_TEXT.period(formatMonthAndYear(startedAt), formatMonthAndYear(endedAt)),
-  );
+/** One sentence for each rule that holds, with the period, which its declines share, and each domain and size. */
+export function describeDeclines({ declines }: SustainedChange): string[] {
+  return (['level', 'slope'] as const).flatMap((rule) => {
+    const ruleDeclines = declines.filter((decline) => decline.rule === rule);
+    if (ruleDeclines.length === 0) return [];
+    const { startedAt, endedAt } = ruleDeclines[0];
+    const period = SUSTAINED_CHANGE_TEXT.period(formatMonthAndYear(startedAt), formatMonthAndYear(endedAt));
+    return SUSTAINED_CHANGE_TEXT[rule].sentence(period, ruleDeclines.map(describeSize).join(', '));
+  });
+}
+
+function describeSize({ metric, rule, points }: Decline): string {
+  const label = metric === 'composite' ? SUSTAINED_CHANGE_TEXT.composite : DOMAIN_LABELS[metric].toLowerCase();
+  return SUSTAINED_CHANGE_TEXT[rule].size(label, formatCount(Math.round(points), 'point'));
 }

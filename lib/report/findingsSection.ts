@@ -1,6 +1,6 @@
 import { STATUS_LABELS } from '@/constants/text/labels';
 import { DOCUMENT_TEXT } from '@/constants/text/report';
-import { describeDecline, describeSustainedChangeSummary } from '@/lib/explanation/describeSustainedChange';
+import { describeDeclines, describeSustainedChangeSummary } from '@/lib/explanation/describeSustainedChange';
 import { explainStatus } from '@/lib/explanation/explainStatus';
 import { formatScore } from '@/lib/format/numbers';
 import { computeBaseline } from '@/lib/scoring/baseline';
@@ -11,7 +11,7 @@ import { html, type Markup } from './markup';
 import { formatShortDate } from './shortDate';
 
 /** The two things that a doctor reads first: the latest status, and any lasting change. */
-export function renderFindings(latest: SessionComparison | undefined, summary: SustainedChangeSummary | null): Markup {
+export function renderFindings(latest: SessionComparison | null, summary: SustainedChangeSummary | null): Markup {
   return html`<section class="columns">
     <div class="panel">${latest ? renderLatestResult(latest) : DOCUMENT_TEXT.noTestsInPeriod}</div>
     ${summary && renderSustainedChange(summary)}
@@ -38,9 +38,7 @@ function renderSustainedChange(summary: SustainedChangeSummary): Markup {
   if (summary.kind === 'change') {
     return html`<div class="panel warning wide">
       <h2>${title}</h2>
-      <ul>
-        ${summary.change.declines.map((decline) => html`<li>${describeDecline(decline)}</li>`)}
-      </ul>
+      ${describeDeclines(summary.change).map((sentence) => html`<p>${sentence}</p>`)}
     </div>`;
   }
   return html`<div class="panel">

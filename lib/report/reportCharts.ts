@@ -11,7 +11,7 @@ import type { CompletedSession, Domain, DomainScores } from '@/types/records';
 import { html, type Markup } from './markup';
 
 /** Sizes are in view box units; each drawing is scaled to its column. */
-const TREND_LAYOUT = { width: 430, height: 170, fontSize: 11, scale: SCORE_SCALE };
+const TREND_LAYOUT = { width: 430, height: 188, fontSize: 11, scale: SCORE_SCALE };
 /** One fixed axis for the five small charts, so that they compare with each other. */
 const DOMAIN_TREND_LAYOUT = { width: 250, height: 160, fontSize: 18, scale: { min: 0, max: 100, step: 50 } };
 const RADAR_WIDTH = 330;

@@ -29,7 +29,7 @@ async function renderText(range?: HistoryRange): Promise<string> {
 it.each([
   ['the person', 'Margaret Born 1958'],
   ['the period', 'Whole history: 12 tests 10 May 2026 to 10 Jan 2027'],
-  ['a lasting change', 'Memory: about 100 points below your early results, from October 2026 to December 2026.'],
+  ['a lasting change', 'from October 2026 to December 2026: overall score by about 100 points'],
   ['raw and scaled scores', 'Reaction Time 3000 ms, 12 early taps 0'],
   ['assistance', '12 of 12 tests taken with help'],
   ['the context', 'Slept badly, Unwell, New medicine, No glasses, Distracted · “A long night”'],

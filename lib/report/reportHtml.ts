@@ -6,6 +6,7 @@ import { formatCount } from '@/lib/format/numbers';
 import { computeBaseline } from '@/lib/scoring/baseline';
 import type { Person } from '@/types/records';
 
+import { CHART_STYLES } from './chartStyles';
 import { renderFindings } from './findingsSection';
 import { html, type Markup } from './markup';
 import { renderQuestionnaires } from './questionnaireSections';
@@ -19,17 +20,31 @@ const MARK_FRAME = { center: { x: 20, y: 22 }, radius: 21 };
 
 /** A self-contained document whose height does not depend on the number of sessions. */
 export function buildReportHtml(person: Person, data: ReportData): string {
+  const { sessions, recentComparisons } = data;
+  const latest = recentComparisons.at(-1) ?? null;
+  const baseline = latest && computeBaseline(latest.baselineSessions);
+  const recentSessions = recentComparisons.map(({ session }) => session);
+  // A section is never split. In this order the tallest report breaks into 2 pages of nearly equal height.
+  const sections = [
+    renderHeader(person, data),
+    renderFindings(latest, data.sustainedChange),
+    latest && renderOverviewCharts(sessions, baseline),
+    sessions.length > 1 && renderDomainTrends(sessions, baseline),
+    renderQuestionnaires(data.screenings, data.riskProfile),
+    latest && renderScoreTable(recentSessions),
+    latest && renderConditions(recentSessions, sessions),
+    renderMethod(person, data.nowEpochMs),
+  ];
+
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />
         <title>${DOCUMENT_TEXT.title}</title>
-        ${REPORT_STYLES}
+        ${REPORT_STYLES} ${CHART_STYLES}
       </head>
       <body>
-        ${renderHeader(person, data)} ${renderFindings(data.recentComparisons.at(-1), data.sustainedChange)}
-        ${renderSessionSections(data)} ${renderQuestionnaires(data.screenings, data.riskProfile)}
-        ${renderMethod(person, data.nowEpochMs)}
+        ${sections}
       </body>
     </html>`.source;
 }
@@ -61,20 +76,6 @@ function formatDateRange(sessions: ReportData['sessions']): string {
   const dates = sessions.map(({ completedAt }) => completedAt).sort();
   const [start, end] = [dates[0], dates[dates.length - 1]].map(formatShortDate);
   return start === end ? start : DOCUMENT_TEXT.dateRange(start, end);
-}
-
-function renderSessionSections({ sessions, recentComparisons }: ReportData): Markup[] {
-  const latest = recentComparisons.at(-1);
-  if (latest === undefined) return [];
-  const baseline = computeBaseline(latest.baselineSessions);
-  const recentSessions = recentComparisons.map(({ session }) => session);
-
-  return [
-    renderOverviewCharts(sessions, baseline),
-    renderScoreTable(recentSessions),
-    ...(sessions.length > 1 ? [renderDomainTrends(sessions, baseline)] : []),
-    renderConditions(recentSessions, sessions),
-  ];
 }
 
 function renderMethod(person: Person, nowEpochMs: number): Markup {

@@ -56,8 +56,8 @@ export const REPORT_STYLES = html`<style>
     text-align: right;
   }
   h1 {
-    font-size: 20px;
-    line-height: 24px;
+    font-size: 19px;
+    line-height: 22px;
   }
   h2 {
     margin-bottom: 5px;
@@ -128,67 +128,6 @@ export const REPORT_STYLES = html`<style>
     font-weight: bold;
     line-height: 19px;
   }
-  ul {
-    padding-left: 14px;
-    font-size: 11px;
-    line-height: 14px;
-  }
-
-  .chart {
-    display: block;
-    width: 100%;
-    overflow: visible;
-  }
-  .chart text {
-    fill: ${textSecondary};
-  }
-  .grid {
-    fill: none;
-    stroke: #cbd5e1;
-    stroke-width: 1;
-  }
-  .line {
-    fill: none;
-    stroke: ${brand};
-    stroke-width: 2;
-    stroke-linejoin: round;
-  }
-  .area {
-    fill: ${brand};
-    fill-opacity: 0.08;
-  }
-  .baseline {
-    fill: none;
-    stroke: ${text};
-    stroke-width: 1.2;
-    stroke-dasharray: 5 4;
-  }
-  .filled {
-    fill: ${brand};
-  }
-  .hollow {
-    fill: #fff;
-    stroke: ${brand};
-    stroke-width: 1.5;
-  }
-  .dense .filled,
-  .dense .hollow {
-    opacity: 0.3;
-  }
-  .legend {
-    display: flex;
-    flex-wrap: wrap;
-    justify-content: center;
-    gap: 0 12px;
-  }
-  .legend svg {
-    margin-right: 3px;
-    vertical-align: -1px;
-  }
-  .columns.domain-trends {
-    gap: 4px;
-    text-align: center;
-  }
 
   table {
     width: 100%;
@@ -222,7 +161,7 @@ export const REPORT_STYLES = html`<style>
     border-left: 1px solid ${border};
   }
   .scores thead th:first-child {
-    width: 21%;
+    width: 132px;
   }
   .cell {
     display: flex;
@@ -232,9 +171,11 @@ export const REPORT_STYLES = html`<style>
   .cell > b {
     flex: none;
   }
-  .conditions th {
-    width: 78px;
-    font-weight: bold;
+  .conditions {
+    padding: 2px 0;
+    border-bottom: 1px solid ${border};
+    font-size: 11px;
+    line-height: 14px;
   }
   .answer {
     width: 74px;

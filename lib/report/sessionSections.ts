@@ -16,6 +16,9 @@ import type { SessionWithResults } from '@/types/repository';
 import { html, type Markup } from './markup';
 import { formatShortDate } from './shortDate';
 
+/** Keeps a raw result next to its score when there are few columns. */
+const MAX_COLUMN_WIDTH_PX = 190;
+
 /** One column for each session, and one row for each domain and each test that any of the sessions contains. */
 export function renderScoreTable(sessions: SessionWithResults[]): Markup {
   const testKeys = PACKAGE_TESTS.standard.filter((testKey) =>
@@ -30,7 +33,7 @@ export function renderScoreTable(sessions: SessionWithResults[]): Markup {
 
   return html`<section>
     <h2>${DOCUMENT_TEXT.recentScores}<small>${DOCUMENT_TEXT.recentScoresKey}</small></h2>
-    <table class="scores">
+    <table class="scores" style="max-width: ${(sessions.length + 1) * MAX_COLUMN_WIDTH_PX}px">
       <thead>
         <tr>
           <th></th>
@@ -55,9 +58,7 @@ export function renderConditions(
 
   return html`<section>
     <h2>${DOCUMENT_TEXT.conditions}<small>${summary}</small></h2>
-    <table class="conditions">
-      ${recentSessions.map(renderConditionRow)}
-    </table>
+    ${recentSessions.map(renderConditionRow)}
   </section>`;
 }
 
@@ -94,11 +95,8 @@ function renderConditionRow(session: CompletedSession): Markup {
   ];
   const tags = session.contextTags.map((tag) => CONTEXT_TAG_LABELS[tag]).join(', ');
 
-  return html`<tr>
-    <th>${formatShortDate(session.completedAt)}</th>
-    <td>
-      ${conditions.join(' · ')}${tags !== '' && html` · <b>${tags}</b>`}
-      ${session.note !== '' && html` · <bdi>${DOCUMENT_TEXT.note(session.note)}</bdi>`}
-    </td>
-  </tr>`;
+  return html`<p class="conditions">
+    <b>${formatShortDate(session.completedAt)}</b> · ${conditions.join(' · ')}${tags !== '' && html` · <b>${tags}</b>`}
+    ${session.note !== '' && html` · <bdi>${DOCUMENT_TEXT.note(session.note)}</bdi>`}
+  </p>`;
 }
