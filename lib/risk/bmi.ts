@@ -34,7 +34,7 @@ const METRES_RULE = { ...CENTIMETRES_RULE, min: CENTIMETRES_RULE.min / 100, max:
 const KILOGRAMS_RULE = { min: 25, max: 350, rangeText: BMI_CALCULATOR_TEXT.kilogramsRange(25, 350) };
 const FEET_RULE = { ...createUnitRule(3, 8, BMI_CALCULATOR_TEXT.feet), isInteger: true };
 const INCHES_RULE = { ...createUnitRule(0, 11.9, BMI_CALCULATOR_TEXT.inches), blankValue: 0 };
-const STONES_RULE = { ...createUnitRule(4, 55, BMI_CALCULATOR_TEXT.stones), blankValue: 0 };
+const STONES_RULE = { ...createUnitRule(4, 55, BMI_CALCULATOR_TEXT.stones), isInteger: true, blankValue: 0 };
 const POUNDS_RULE = createUnitRule(55, 770, BMI_CALCULATOR_TEXT.pounds);
 const REMAINING_POUNDS_RULE = { ...createUnitRule(0, 13.9, BMI_CALCULATOR_TEXT.pounds), blankValue: 0 };
 
