@@ -25,6 +25,7 @@ export const REMINDERS_TEXT = {
   },
   day: 'Day',
   dayOfMonth: 'Day of the month',
+  chosenDay: (ordinalDay: string) => `The ${ordinalDay} of each month`,
   dayHint: 'Up to the 28th, so that every month has it.',
   time: 'Time',
   confirmTime: 'Set time',

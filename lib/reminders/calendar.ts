@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 import { formatDate } from '@/lib/format/dates';
 import { getLocalTime } from '@/lib/localTime';
 
@@ -48,4 +50,9 @@ export function parseTime(time: string): { hour: number; minute: number; minuteO
 /** "10 January 2027" */
 export function formatCalendarDate({ year, monthIndex, dayOfMonth }: CalendarDate): string {
   return formatDate(new Date(year, monthIndex, dayOfMonth, 12).getTime());
+}
+
+/** "21st" */
+export function formatOrdinalDay(dayOfMonth: number): string {
+  return format(new Date(2000, 0, dayOfMonth, 12), 'do');
 }

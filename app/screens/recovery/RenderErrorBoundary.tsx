@@ -1,5 +1,17 @@
-import type { ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 
-export function RenderErrorBoundary({ children }: { children: ReactNode }) {
-  return children;
+import { RenderErrorScreen } from './RenderErrorScreen';
+
+/** A retry mounts `children` afresh, so the navigator restarts at its first screen. */
+export class RenderErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <RenderErrorScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
 }

@@ -1,0 +1,37 @@
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { REMINDERS_TEXT } from '@/constants/text/reminders';
+import { SETTINGS_TEXT } from '@/constants/text/settings';
+import { useActivePerson } from '@/hooks/useActivePerson';
+import { useReminders } from '@/hooks/useReminders';
+import type { ReminderOverview } from '@/lib/reminders/reminderOverview';
+
+export function RemindersRow({ onPress }: { onPress(): void }) {
+  const { id, name } = useActivePerson();
+  const { query } = useReminders(id);
+  const warning = query.status === 'ready' ? getWarning(query.data) : null;
+  const summary =
+    query.status === 'ready'
+      ? SETTINGS_TEXT.remindersSummary(name, getSummary(query.data))
+      : SETTINGS_TEXT.remindersFor(name);
+
+  return (
+    <ListRow
+      leading={warning === null ? <IconTile icon="bell" /> : <IconTile icon="bell-slash" color="warning" />}
+      title={SETTINGS_TEXT.reminders}
+      subtitle={warning ?? summary}
+      onPress={onPress}
+    />
+  );
+}
+
+function getWarning({ monthly, annual }: ReminderOverview): string | null {
+  const statusTypes = [monthly.status.type, annual.status.type];
+  if (statusTypes.includes('blocked')) return REMINDERS_TEXT.notificationsOff;
+  return statusTypes.includes('failed') || statusTypes.includes('over_limit') ? SETTINGS_TEXT.remindersFailed : null;
+}
+
+function getSummary({ monthly, annual }: ReminderOverview): string {
+  if (monthly.choice.enabled) return annual.choice.enabled ? SETTINGS_TEXT.remindersBoth : SETTINGS_TEXT.remindersMonthly;
+  return annual.choice.enabled ? SETTINGS_TEXT.remindersAnnual : SETTINGS_TEXT.remindersOff;
+}

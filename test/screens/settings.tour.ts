@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import { pressButton, test } from '@/test/browser/fixtures';
+
+async function openReminders(page: Page) {
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Reminders/);
+}
+
+async function enableReminders(page: Page) {
+  await page.getByRole('switch', { name: 'Monthly test' }).click();
+  await page.getByRole('switch', { name: 'Yearly risk profile' }).click();
+}
+
+test('settings', async ({ page, openScenario, capture }) => {
+  await openScenario('sharing-unavailable');
+  await pressButton(page, 'Settings');
+  await capture('settings');
+  await pressButton(page, /^Seasons where you live/);
+  await capture('settings-seasons');
+  await pressButton(page, /^Export all data/);
+  await capture('settings-sharing-unavailable');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Delete all data/);
+  await capture('settings-delete-all');
+  await page.getByRole('textbox').fill('delete');
+  await capture('settings-delete-all-typed');
+});
+
+test('about', async ({ page, openScenario, capture }) => {
+  await openScenario('new-user');
+  await pressButton(page, 'Settings');
+  const titles = { disclaimer: 'Not a diagnosis', scores: 'How scores work', privacy: 'Privacy' };
+  for (const [topic, title] of Object.entries(titles)) {
+    await pressButton(page, title);
+    await capture(`about-${topic}`);
+    await pressButton(page, 'Back');
+  }
+  await pressButton(page, 'Licences');
+  await capture('about-licences');
+  await pressButton(page, 'Read the licence, ISC License');
+  await capture('about-licence-text');
+});
+
+test('reminders', async ({ page, openScenario, capture }) => {
+  await openScenario('steady-year');
+  await openReminders(page);
+  await capture('reminders-off');
+  await enableReminders(page);
+  await capture('reminders-on');
+  await pressButton(page, /^Day/);
+  await page.getByRole('radio', { name: '12th' }).click();
+  await capture('reminders-day');
+});
+
+for (const [scenario, stateName] of [
+  ['new-user', 'no-profile'],
+  ['caregiver', 'overdue'],
+  ['notifications-denied', 'denied'],
+]) {
+  test(`reminders: ${stateName}`, async ({ page, openScenario, capture }) => {
+    await openScenario(scenario);
+    await openReminders(page);
+    await enableReminders(page);
+    await capture(`reminders-${stateName}`);
+    await pressButton(page, 'Back');
+    await capture(`settings-reminders-${stateName}`);
+  });
+}
+
+test('reminders: scheduling failure', async ({ page, openScenario, capture }) => {
+  await openScenario('scheduling-failure');
+  await openReminders(page);
+  await page.getByRole('switch', { name: 'Monthly test' }).click();
+  await capture('reminders-failure-dialog');
+  await pressButton(page, 'Close');
+  await capture('reminders-failure');
+});
