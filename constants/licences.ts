@@ -13,7 +13,7 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
     text: LICENCE_TEXTS['OFL-1.1'],
     works: [
       { name: 'Figtree', holders: '© 2022 The Figtree Project Authors' },
-      { name: 'Font Awesome Free 6', holders: '© Fonticons, Inc.' },
+      { name: 'Font Awesome Free 6', holders: '© Font Awesome' },
     ],
   },
   {

@@ -16,12 +16,12 @@ const ROUTE_NAMES = { monthly_test: 'PackagePicker', annual_profile: 'RiskProfil
  * unsaved answers can ask before it closes, and is never open while the active person changes.
  */
 export function useReminderTaps(navigationRef: NavigationContainerRefWithCurrent<RootStackParams>) {
-  const { notifications } = useServices();
+  const { createId, notifications } = useServices();
   const { settings, updateSettings } = useSettings();
   const persons = useAppState((state) => state.persons);
   const dialogStore = useDialogStore();
-  /** Waits for the next navigation, and is dropped unless that reaches Home. */
-  const deferredTarget = useRef<ReminderTarget | null>(null);
+  /** The tap whose return to Home is under way. A form can delay that action, or drop it. */
+  const deferredTap = useRef<{ tapId: string; target: ReminderTarget } | null>(null);
 
   async function openTarget({ personId, kind }: ReminderTarget) {
     const isActive = personId === settings.activePersonId || (await updateSettings({ activePersonId: personId }));
@@ -34,17 +34,20 @@ export function useReminderTaps(navigationRef: NavigationContainerRefWithCurrent
 
     dialogStore.getState().dialog?.close(null);
     if (navigationRef.canGoBack()) {
-      deferredTarget.current = target;
-      navigationRef.dispatch(StackActions.popToTop());
+      const tapId = createId();
+      deferredTap.current = { tapId, target };
+      // The parameter tells this action apart from a later return to Home, such as the one after a save.
+      navigationRef.dispatch(StackActions.popTo('Home', { tapId }));
     } else {
       openTarget(target);
     }
   });
 
   const handleNavigation = useEffectEvent(() => {
-    const target = deferredTarget.current;
-    deferredTarget.current = null;
-    if (target !== null && !navigationRef.canGoBack()) openTarget(target);
+    const tap = deferredTap.current;
+    deferredTap.current = null;
+    const homeParams = navigationRef.getRootState()?.routes[0].params ?? {};
+    if (tap !== null && 'tapId' in homeParams && homeParams.tapId === tap.tapId) openTarget(tap.target);
   });
 
   useEffect(() => notifications.subscribeToTaps((target) => handleTap(target)), [notifications]);

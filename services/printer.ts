@@ -11,8 +11,8 @@ const PAGE_SIZES: Record<PaperSize, { width: number; height: number }> = {
   letter: { width: 612, height: 792 },
 };
 
-/** In points. iOS takes page margins from this option and not from CSS `@page`; Android does the reverse. */
-const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+/** 12 mm in points, as in the report's CSS `@page` rule. iOS uses this option instead of that rule. */
+const IOS_PAGE_MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
 
 export const printer: PrintService = {
   async renderPdf({ html, fileName, paperSize }) {

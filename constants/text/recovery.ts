@@ -1,7 +1,7 @@
 export const RECOVERY_TEXT = {
   corrupt: {
     title: 'The saved data is damaged',
-    message: 'Fivefold cannot open all of it. Nothing has been deleted. First export what can still be read.',
+    message: 'Nothing has been deleted. Before anything else, export what can still be read.',
   },
   newer_version: {
     title: 'Please update Fivefold',

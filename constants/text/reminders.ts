@@ -20,7 +20,7 @@ export const REMINDERS_TEXT = {
   },
   annual_profile: {
     title: 'Yearly risk profile',
-    subtitle: 'A year after it was last saved',
+    subtitle: 'A year after the last one',
     timeLabel: 'Time of the yearly reminder',
   },
   day: 'Day',

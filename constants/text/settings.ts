@@ -4,11 +4,11 @@ export const SETTINGS_TEXT = {
   title: 'Settings',
   reminders: 'Reminders',
   remindersFor: (name: string) => `For ${name}`,
-  remindersSummary: (name: string, summary: string) => `${name}: ${summary}`,
-  remindersOff: 'both off',
-  remindersMonthly: 'monthly only',
-  remindersAnnual: 'yearly only',
-  remindersBoth: 'monthly and yearly',
+  remindersSummary: (name: string, summary: string) => `${summary} for ${name}`,
+  remindersOff: 'Off',
+  remindersMonthly: 'Monthly',
+  remindersAnnual: 'Yearly',
+  remindersBoth: 'Monthly and yearly',
   remindersFailed: 'A reminder is not set',
   seasons: 'Seasons where you live',
   seasonsHint: 'One Orientation question asks for the season.',
@@ -56,5 +56,5 @@ export const APPEARANCE_OPTIONS: { value: Appearance; label: string }[] = [
 export const SEASONS_OPTIONS: { value: Seasons; label: string; description: string }[] = [
   { value: 'northern', label: 'Northern', description: 'Winter is December to February' },
   { value: 'southern', label: 'Southern', description: 'Winter is June to August' },
-  { value: 'none', label: 'No four seasons', description: 'Asks for the day of the month instead' },
+  { value: 'none', label: 'No four seasons', description: 'Asks for the day of the month' },
 ];

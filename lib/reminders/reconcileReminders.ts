@@ -1,4 +1,5 @@
 import { MAX_PENDING_REMINDERS } from '@/constants/reminders';
+import { getDisplayName } from '@/lib/persons/name';
 import type { NotificationService } from '@/types/notifications';
 import type { IsoDateTime, ReminderSetting } from '@/types/records';
 import type { Repository } from '@/types/repository';
@@ -80,10 +81,11 @@ async function runReconciliation({ repository, notifications, clock }: ReminderD
 
 async function loadSources(repository: Repository, settings: ReminderSetting[]): Promise<ReminderSource[]> {
   const sources: ReminderSource[] = [];
-  for (const person of await repository.listPersons()) {
+  const persons = await repository.listPersons();
+  for (const person of persons) {
     for (const setting of settings.filter(({ personId }) => personId === person.id)) {
       const profileSavedAt = setting.kind === 'annual_profile' ? await getProfileSavedAt(repository, person.id) : null;
-      sources.push({ setting, personName: person.name, profileSavedAt });
+      sources.push({ setting, personName: getDisplayName(person, persons), profileSavedAt });
     }
   }
   return sources;

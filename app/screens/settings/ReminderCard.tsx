@@ -51,7 +51,10 @@ export function ReminderCard({ savedChoice, isBlocked, onSave, children }: Remin
         onChange={(enabled) => changeChoice({ enabled })}
       />
       {choice.enabled && choice.kind === 'monthly_test' && (
-        <ExpandableRow title={REMINDERS_TEXT.day} subtitle={REMINDERS_TEXT.chosenDay(formatOrdinalDay(choice.dayOfMonth))}>
+        <ExpandableRow
+          title={REMINDERS_TEXT.day}
+          subtitle={REMINDERS_TEXT.chosenDay(formatOrdinalDay(choice.dayOfMonth))}
+        >
           <DayPicker dayOfMonth={choice.dayOfMonth} onChange={(dayOfMonth) => changeChoice({ dayOfMonth })} />
           <AppText variant="caption" color="textSecondary" isCentered>
             {REMINDERS_TEXT.dayHint}

@@ -3,12 +3,14 @@ import { ListRow } from '@/components/ListRow';
 import { REMINDERS_TEXT } from '@/constants/text/reminders';
 import { SETTINGS_TEXT } from '@/constants/text/settings';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { useReminders } from '@/hooks/useReminders';
 import type { ReminderOverview } from '@/lib/reminders/reminderOverview';
 
 export function RemindersRow({ onPress }: { onPress(): void }) {
-  const { id, name } = useActivePerson();
-  const { query } = useReminders(id);
+  const person = useActivePerson();
+  const name = useDisplayName(person);
+  const { query } = useReminders(person.id);
   const warning = query.status === 'ready' ? getWarning(query.data) : null;
   const summary =
     query.status === 'ready'
@@ -32,6 +34,7 @@ function getWarning({ monthly, annual }: ReminderOverview): string | null {
 }
 
 function getSummary({ monthly, annual }: ReminderOverview): string {
-  if (monthly.choice.enabled) return annual.choice.enabled ? SETTINGS_TEXT.remindersBoth : SETTINGS_TEXT.remindersMonthly;
+  if (monthly.choice.enabled)
+    return annual.choice.enabled ? SETTINGS_TEXT.remindersBoth : SETTINGS_TEXT.remindersMonthly;
   return annual.choice.enabled ? SETTINGS_TEXT.remindersAnnual : SETTINGS_TEXT.remindersOff;
 }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { REMINDERS_TEXT } from '@/constants/text/reminders';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { useReminders } from '@/hooks/useReminders';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -17,10 +18,11 @@ import { ReminderStatusView } from './ReminderStatusView';
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
   const person = useActivePerson();
+  const displayName = useDisplayName(person);
   const { query, saveReminder, retryScheduling, openSystemSettings } = useReminders(person.id);
 
   return (
-    <Screen title={REMINDERS_TEXT.title} subtitle={person.name}>
+    <Screen title={REMINDERS_TEXT.title} subtitle={displayName}>
       <QueryView query={query}>
         {({ permission, monthly, annual }) => (
           <ScreenBody>
