@@ -92,3 +92,8 @@ export const disableSharing: Fault = (services) => ({
   ...services,
   files: { ...services.files, shareFile: async () => false },
 });
+
+export const failScheduling: Fault = (services) => ({
+  ...services,
+  notifications: { ...services.notifications, schedule: () => Promise.reject(new Error('injected schedule failure')) },
+});

@@ -80,6 +80,8 @@ const SCENARIOS: Record<string, Scenario> = {
   'render-error': { ...STEADY_YEAR, injectFault: faults.failRender },
   'notifications-denied': { ...STEADY_YEAR, injectFault: faults.denyNotifications },
   'sharing-unavailable': { ...STEADY_YEAR, injectFault: faults.disableSharing },
+  'scheduling-failure': { ...NO_RECORDS, injectFault: faults.failScheduling },
+  unreadable: { injectFault: faults.failOpen('unknown') },
 };
 
 export function getScenario(name: string): Scenario {

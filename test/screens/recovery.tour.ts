@@ -10,11 +10,16 @@ test('corrupt database', async ({ page, openScenario, capture }) => {
   await capture('recovery-start-afresh');
 });
 
-test('database that does not open', async ({ openScenario, capture }) => {
+test('database that does not open', async ({ page, openScenario, capture }) => {
   await openScenario('newer-version');
   await capture('recovery-newer-version');
   await openScenario('open-failure');
   await capture('recovery-storage-full');
+  await openScenario('unreadable');
+  await capture('recovery-unknown');
+  await pressButton(page, /^Export what can be read/);
+  await page.getByText('No records could be read').waitFor();
+  await capture('recovery-nothing-readable');
 });
 
 test('render error', async ({ page, openScenario, capture }) => {

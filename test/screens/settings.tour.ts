@@ -74,3 +74,13 @@ for (const [scenario, stateName, expectedText] of [
     await capture(`settings-reminders-${stateName}`);
   });
 }
+
+test('reminders: scheduling failure', async ({ page, openScenario, capture }) => {
+  await openScenario('scheduling-failure');
+  await openReminders(page);
+  await page.getByRole('switch', { name: 'Monthly test' }).click();
+  await page.getByText('Reminders could not be updated').waitFor();
+  await capture('reminders-failure-dialog');
+  await pressButton(page, 'Close');
+  await capture('reminders-failure');
+});
