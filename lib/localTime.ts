@@ -1,3 +1,5 @@
+const MS_PER_DAY = 86_400_000;
+
 export interface LocalTime {
   year: number;
   /** 0 for January. */
@@ -32,4 +34,9 @@ export function getLocalTime(epochMs: number, timeZone?: string): LocalTime {
     // With `hour12: false`, some engines write the hour after midnight as 24.
     minuteOfDay: (hour % 24) * 60 + minute,
   };
+}
+
+/** The day of the month `dayOffset` calendar days after `time`. */
+export function getDayOfMonthAfter(time: LocalTime, dayOffset: number): number {
+  return new Date(Date.UTC(time.year, time.monthIndex, time.dayOfMonth) + dayOffset * MS_PER_DAY).getUTCDate();
 }

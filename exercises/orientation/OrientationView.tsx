@@ -5,9 +5,9 @@ import { ChoiceQuestion } from '@/exercises/choices/ChoiceQuestion';
 import type { ChoiceTrial } from '@/exercises/choices/scoring';
 import { useChoiceRound } from '@/exercises/choices/useChoiceRound';
 import type { ExerciseViewProps } from '@/exercises/defineExercise';
+import { getLocalTime } from '@/lib/localTime';
 
 import { getAcceptedAnswers } from './answers';
-import { getLocalTime } from './localTime';
 import { QuestionPicture } from './QuestionPicture';
 import { getOptions, type Question, type QuestionKind } from './stimuli';
 import { ORIENTATION_TEXT } from './text';

@@ -1,7 +1,7 @@
+import { getDayOfMonthAfter, getLocalTime, type LocalTime } from '@/lib/localTime';
 import type { RoundContext } from '@/types/exercise';
 import type { Seasons } from '@/types/records';
 
-import { getDayOfMonthAfter, getLocalTime, type LocalTime } from './localTime';
 import { PRACTICE_ANSWER, type QuestionKind } from './stimuli';
 import { MONTHS, PARTS_OF_DAY, SEASONS, WEEKDAYS } from './text';
 

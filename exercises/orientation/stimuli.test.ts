@@ -1,6 +1,6 @@
+import { getLocalTime } from '@/lib/localTime';
 import type { Seasons } from '@/types/records';
 
-import { getLocalTime } from './localTime';
 import { createQuestions, getOptions } from './stimuli';
 
 const TIME = getLocalTime(Date.parse('2027-02-01T10:00Z'), 'UTC');

@@ -1,7 +1,7 @@
+import { getDayOfMonthAfter, type LocalTime } from '@/lib/localTime';
 import { createRandom } from '@/lib/random';
 import type { RoundContext } from '@/types/exercise';
 
-import { getDayOfMonthAfter, type LocalTime } from './localTime';
 import { MONTHS, PARTS_OF_DAY, SEASONS, WEEKDAYS } from './text';
 
 export type Question =
