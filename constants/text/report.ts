@@ -8,7 +8,7 @@ export const REPORT_TEXT = {
   paperSizes: { a4: 'A4', letter: 'US Letter' },
   contentsTitle: 'What it will hold',
   tests: 'Scores and charts',
-  testsSummary: (testCount: string, latestDate: string) => `${testCount}, the latest on ${latestDate}`,
+  testsSummary: (testCount: string, latestDate: string) => `${testCount}\nLatest: ${latestDate}`,
   noTestsInPeriod: 'No tests in this period. Choose a longer one to include them.',
   noTests: 'No tests yet',
   sustainedChange: 'Change over time',

@@ -10,13 +10,13 @@ export const RESULTS_TEXT = {
 
   domainsTitle: 'Five areas',
   domainsCaption: 'Scores out of 100.',
-  domainsCaptionWithBaseline: 'Scores out of 100, with the change from your baseline.',
+  domainsCaptionWithBaseline: 'Out of 100, and the change from baseline.',
   noChange: 'same',
   domainSummary: (domain: string, score: string) => `${domain}, ${score} out of 100`,
   baselinePosition: (position: string) => `${position} your baseline`,
 
   testsTitle: 'Each exercise',
-  testsCaption: 'What was measured, and its score out of 100. Tap one to see it over time.',
+  testsCaption: 'Your result and its score out of 100. Tap one to see it over time.',
   testScore: (score: string) => `score ${score}`,
 
   contextTitle: 'Anything unusual today?',

@@ -77,10 +77,19 @@ describe('details', () => {
     ]);
   });
 
-  it('gives no difference for a result between the two previous ones', async () => {
+  it('compares with the baseline when the result is between the two previous ones', async () => {
     const sessions = [50, 100, 87.5].map((score) => ({ scaledScores: { word_recall_delayed: score } }));
 
-    expect(await listDetailTexts([{}, ...sessions])).toEqual([]);
+    expect(await listDetailTexts([{}, ...sessions])).toEqual(['Delayed Word Recall: one word more than your usual.']);
+  });
+
+  it('gives only the largest difference of each domain when several dropped', async () => {
+    const scaledScores = { word_recall_immediate: 62.5, word_recall_delayed: 25, orientation: 60 };
+
+    expect(await listDetailTexts([...BASELINE, { scaledScores }])).toEqual([
+      'Delayed Word Recall: 4 words fewer than your usual.',
+      'Orientation: one answer fewer than your usual.',
+    ]);
   });
 
   it('reports a timeout as such, not as a difference in seconds', async () => {

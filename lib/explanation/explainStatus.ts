@@ -8,7 +8,7 @@ import type { SessionComparison } from '@/types/repository';
 
 import { describePackageEffect, isAttentionCausedByPackage, listComparabilityRemarks } from './comparability';
 import { describeBaselinePosition, describeRecentPosition } from './scorePositions';
-import { describeResult, listTestDifferences } from './testDifferences';
+import { describeResult, listTestDifferences, type TestDifference } from './testDifferences';
 
 export interface StatusDetail {
   domain: Domain;
@@ -81,12 +81,16 @@ function explainDroppedDomains(comparison: SessionComparison, baseline: Baseline
     domains.length === 1
       ? EXPLANATION_TEXT.droppedDomain(DOMAIN_LABELS[domain], position)
       : EXPLANATION_TEXT.droppedDomains(domains.map((droppedDomain) => DOMAIN_LABELS[droppedDomain]));
-  return { headline, reason: headline, details: domains.flatMap((item) => listDomainDetails(comparison, item)) };
+  // One test for each of several domains keeps the next step near the top of the screen.
+  const maxTestCount = domains.length === 1 ? Infinity : 1;
+  const details = domains.flatMap((droppedDomain) => listDomainDetails(comparison, droppedDomain, maxTestCount));
+  return { headline, reason: headline, details };
 }
 
-function listDomainDetails(comparison: SessionComparison, domain: Domain): StatusDetail[] {
+function listDomainDetails(comparison: SessionComparison, domain: Domain, maxTestCount: number): StatusDetail[] {
   const lowerResultSentences = listTestDifferences(comparison, 'baseline')
     .filter((difference) => difference.domain === domain && difference.scaledChange < 0)
+    .slice(0, maxTestCount)
     .map(({ text }) => text);
   const sentences = [...lowerResultSentences, ...describePackageEffect(comparison, domain)];
   // A domain can be below the median of its baseline scores while no single test is below its own median.
@@ -103,9 +107,10 @@ function explainCompositeChange(
   const recentPosition = capitalizeText(describeRecentPosition(compositeChange));
   const baselinePosition = describeBaselinePosition(comparison.session.compositeScore, baseline.compositeScore);
   const isStable = status === 'stable';
-  const differences = listTestDifferences(comparison, 'previous').filter(
-    ({ scaledChange }) => Math.sign(scaledChange) === Math.sign(compositeChange),
-  );
+  const hasSameSign = ({ scaledChange }: TestDifference) => Math.sign(scaledChange) === Math.sign(compositeChange);
+  const recentDifferences = listTestDifferences(comparison, 'previous').filter(hasSameSign);
+  const differences =
+    recentDifferences.length > 0 ? recentDifferences : listTestDifferences(comparison, 'baseline').filter(hasSameSign);
 
   return {
     headline: isStable ? EXPLANATION_TEXT.inLine : EXPLANATION_TEXT.recentComparison(recentPosition),

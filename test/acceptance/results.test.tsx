@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import { StorageError } from '@/lib/db/storageError';
 import { buildTestResult } from '@/test/builders/records';
@@ -118,6 +119,16 @@ describe('"Anything unusual today?"', () => {
       contextTags: ['slept_badly', 'no_glasses'],
       note: 'A long night',
     });
+  });
+
+  it('scrolls the note to the top when the keyboard opens', async () => {
+    await completeSession();
+    fireEvent(screen.getByLabelText('A short note'), 'layout', { nativeEvent: { layout: { y: 900 } } });
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 300 } }),
+    );
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 900 });
   });
 
   it('is read-only when Results is opened again', async () => {

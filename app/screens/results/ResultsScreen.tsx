@@ -35,7 +35,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
                 comparison={results.comparison}
                 isContextEditable={isJustCompleted}
                 onScrollTo={(y) => scrollRef.current?.scrollTo({ y })}
-                onOpenTest={(testKey) => navigation.push('ExerciseHistory', { testKey })}
+                onOpenTest={(testKey) => navigation.navigate('ExerciseHistory', { testKey })}
               />
             )}
             {results.kind === 'abandoned' && <AbandonedResults session={results.session} results={results.results} />}
