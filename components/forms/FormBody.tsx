@@ -10,7 +10,7 @@ const [FieldScrollContext, useFieldScroll] = createRequiredContext<(field: View 
 export { useFieldScroll };
 
 /** A `ScreenBody` whose fields can scroll themselves into view. */
-export function FormBody({ children, footer }: { children: ReactNode; footer: ReactNode }) {
+export function FormBody({ children, footer }: { children: ReactNode; footer?: ReactNode }) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 

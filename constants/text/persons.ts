@@ -42,7 +42,7 @@ export const PERSON_SWITCHER_TEXT = {
   lastTest: (date: string) => `Last test ${date}`,
   noTests: 'No tests yet',
   testDue: 'Test due',
-  profileDue: 'Risk profile due',
+  profileDue: 'Profile due',
   edit: 'Edit',
   editPerson: (name: string) => `Edit ${name}`,
   delete: 'Delete',

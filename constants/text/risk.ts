@@ -90,11 +90,10 @@ export const RISK_TEXT = {
   create: 'Fill in the profile',
   update: 'Update profile',
 
-  index: 'Risk Index',
+  indexCaption: (date: string) => `Risk Index, saved ${date}`,
   indexSummary: (index: string, points: string) => `Risk Index ${index}, ${points}`,
   range: (min: number, max: number) => `${min}–${max}`,
   openRange: (min: number) => `${min} or more`,
-  saved: (date: string) => `Saved ${date}`,
   overdueMessage: 'This profile is more than a year old. Update it to see where things stand now.',
 
   signedPoints: (points: number) => (points > 0 ? `+${points}` : String(points).replace('-', '−')),

@@ -98,7 +98,7 @@ export const SCREENING_TEXT = {
   begin: 'Begin',
 
   questionNumber: (number: number, count: number) => `Question ${number} of ${count}`,
-  questionPeriod: 'Think of what has changed in the last 12 months.',
+  questionPeriod: 'Count it only if it began or got worse in the last 12 months.',
   answerOptions: [
     { value: 'yes', label: SCREENING_ANSWER_LABELS.yes },
     { value: 'sometimes', label: SCREENING_ANSWER_LABELS.sometimes },
@@ -117,7 +117,7 @@ export const SCREENING_RESULT_TEXT = {
   taken: (date: string, respondent: string) => `Taken ${date} · ${respondent}`,
   doctorTitle: 'Discuss these results with a doctor',
   doctorMessage:
-    'Changes like these have many causes, and some can be treated. The report for your doctor, on the Home screen, includes the latest screening.',
+    'Changes like these have many causes, and some can be treated. You can take along the report from the Home screen.',
   noAdviceTitle: 'Repeat this if anything changes',
   noAdviceMessage: (threshold: number) =>
     `Fivefold advises seeing a doctor from ${threshold} flagged answers, but any change that worries you is reason enough.`,

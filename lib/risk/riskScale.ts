@@ -1,7 +1,7 @@
 import { getRiskIndex, RISK_INDEX_RANGES } from '@/lib/scoring/risk';
 
-/** Where `points` lies within its index's band, from 0 to 1. Each whole point is the centre of an equal share. */
+/** Where `points` lies within its index's range: 0 at the minimum and 1 at the maximum. */
 export function getBandPosition(points: number): number {
   const { min, max } = RISK_INDEX_RANGES[getRiskIndex(points)];
-  return (points - min + 0.5) / (max - min + 1);
+  return (points - min) / (max - min);
 }

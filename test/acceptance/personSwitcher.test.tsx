@@ -96,7 +96,7 @@ describe('Person Switcher', () => {
     expect(
       screen.getByRole('radio', { name: /^Joseph, Last test 3 November 2026, Test due, No baseline/ }),
     ).toBeChecked();
-    expect(screen.getByRole('radio', { name: 'Margaret, No tests yet, Test due, Risk profile due' })).not.toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Margaret, No tests yet, Test due, Profile due' })).not.toBeChecked();
   });
 
   it("shows nothing of the previous person while the next one's records load", async () => {

@@ -28,9 +28,12 @@ interface RiskFormProps {
 
 export function RiskForm({ person, previousAnswers, onSaved }: RiskFormProps) {
   const { control, age, bmi, clearCalculator, submit } = useRiskForm(person, previousAnswers, onSaved);
+  const computeButton = <Button label={RISK_FORM_TEXT.compute} onPress={submit} />;
+  // In a first profile the button follows the last field, so that no preset answer is saved unseen.
+  const isFirstProfile = previousAnswers === undefined;
 
   return (
-    <FormBody footer={<Button label={RISK_FORM_TEXT.compute} onPress={submit} />}>
+    <FormBody footer={isFirstProfile ? undefined : computeButton}>
       <RowGroup>
         <ListRow
           leading={<IconTile icon="cake-candles" />}
@@ -84,6 +87,7 @@ export function RiskForm({ person, previousAnswers, onSaved }: RiskFormProps) {
           options={RISK_FORM_TEXT.bmiOptions}
         />
       </Section>
+      {isFirstProfile && computeButton}
     </FormBody>
   );
 }

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { RISK_INDEX_LABELS } from '@/constants/text/labels';
 import { RISK_TEXT } from '@/constants/text/risk';
-import { SPACING, type Tone } from '@/constants/theme';
+import { DARK_COLORS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatCount } from '@/lib/format/numbers';
 import { getBandPosition } from '@/lib/risk/riskScale';
@@ -12,23 +12,29 @@ import { RISK_INDEX_RANGES } from '@/lib/scoring/risk';
 import type { RiskIndex } from '@/types/records';
 
 const { low, moderate, high } = RISK_INDEX_RANGES;
-const BANDS: { index: RiskIndex; tone: Tone; range: string }[] = [
-  { index: 'low', tone: 'success', range: RISK_TEXT.range(low.min, low.max) },
-  { index: 'moderate', tone: 'warning', range: RISK_TEXT.range(moderate.min, moderate.max) },
-  { index: 'high', tone: 'danger', range: RISK_TEXT.openRange(high.min) },
+/** The dark theme's tones serve both themes: those of the light theme are darkened for text. */
+const BANDS: { index: RiskIndex; fill: string; range: string }[] = [
+  { index: 'low', fill: DARK_COLORS.success, range: RISK_TEXT.range(low.min, low.max) },
+  { index: 'moderate', fill: DARK_COLORS.warning, range: RISK_TEXT.range(moderate.min, moderate.max) },
+  { index: 'high', fill: DARK_COLORS.danger, range: RISK_TEXT.openRange(high.min) },
 ];
 const MARKER_SIZE = 26;
 
 export function RiskIndexCard({ index, points, dateText }: { index: RiskIndex; points: number; dateText: string }) {
+  const { colors } = useTheme();
   const pointsText = formatCount(points, 'point');
 
   return (
     <Card>
-      <View accessible aria-label={RISK_TEXT.indexSummary(RISK_INDEX_LABELS[index], pointsText)}>
+      <View>
         <AppText variant="caption" color="textSecondary">
-          {RISK_TEXT.index}
+          {RISK_TEXT.indexCaption(dateText)}
         </AppText>
-        <View style={styles.result}>
+        <View
+          accessible
+          aria-label={RISK_TEXT.indexSummary(RISK_INDEX_LABELS[index], pointsText)}
+          style={styles.result}
+        >
           <AppText variant="title">{RISK_INDEX_LABELS[index]}</AppText>
           <AppText variant="bodyBold" color="textSecondary">
             {pointsText}
@@ -40,28 +46,33 @@ export function RiskIndexCard({ index, points, dateText }: { index: RiskIndex; p
           <Band key={band.index} {...band} markerPosition={band.index === index ? getBandPosition(points) : null} />
         ))}
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {RISK_TEXT.saved(dateText)}
-      </AppText>
+      <View accessible style={[styles.note, { borderTopColor: colors.border }]}>
+        <AppText variant="captionBold">{RISK_TEXT.countTitle}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {RISK_TEXT.countMessage}
+        </AppText>
+      </View>
     </Card>
   );
 }
 
-function Band({ index, tone, range, markerPosition }: (typeof BANDS)[number] & { markerPosition: number | null }) {
+function Band({ index, fill, range, markerPosition }: (typeof BANDS)[number] & { markerPosition: number | null }) {
   const { colors } = useTheme();
   const isCurrent = markerPosition !== null;
 
   return (
     <View accessible style={styles.band}>
       <View style={styles.track}>
-        <View style={[styles.bar, { backgroundColor: colors[tone] }, !isCurrent && styles.inactiveBar]} />
+        <View style={[styles.bar, { backgroundColor: fill }]} />
         {isCurrent && (
-          <View
-            style={[
-              styles.marker,
-              { left: `${markerPosition * 100}%`, backgroundColor: colors.surface, borderColor: colors.text },
-            ]}
-          />
+          <View style={styles.markerRange}>
+            <View
+              style={[
+                styles.marker,
+                { left: `${markerPosition * 100}%`, backgroundColor: colors.surface, borderColor: colors.text },
+              ]}
+            />
+          </View>
         )}
       </View>
       <AppText variant={isCurrent ? 'captionBold' : 'caption'} color={isCurrent ? 'text' : 'textSecondary'} isCentered>
@@ -79,13 +90,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  note: { gap: 2, paddingTop: SPACING.md, borderTopWidth: 1 },
   scale: { flexDirection: 'row', gap: SPACING.xs },
   band: { flex: 1, gap: SPACING.xs },
   track: { height: MARKER_SIZE, justifyContent: 'center' },
   bar: { height: 12, borderRadius: 6 },
-  inactiveBar: { opacity: 0.35 },
+  markerRange: { position: 'absolute', top: 0, left: MARKER_SIZE / 2, right: MARKER_SIZE / 2 },
   marker: {
-    position: 'absolute',
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     marginLeft: -MARKER_SIZE / 2,

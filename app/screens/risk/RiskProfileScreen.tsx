@@ -47,7 +47,6 @@ function RiskResult({ summary, onUpdate }: { summary: RiskSummary; onUpdate(): v
     <ScreenBody footer={<Button label={RISK_TEXT.update} icon="pen" onPress={onUpdate} />}>
       <RiskIndexCard index={profile.index} points={profile.points} dateText={dateText} />
       {isOverdue && <Notice tone="warning" icon="clock" message={RISK_TEXT.overdueMessage} />}
-      <Notice icon="circle-info" title={RISK_TEXT.countTitle} message={RISK_TEXT.countMessage} />
       {previousProfile && <RiskChangeList previousProfile={previousProfile} profile={profile} />}
       <RiskFactorList input={profile} />
       <DisclaimerFooter />

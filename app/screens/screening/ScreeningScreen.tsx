@@ -5,7 +5,7 @@ import { FormBody } from '@/components/forms/FormBody';
 import { IconButton } from '@/components/IconButton';
 import { InputGuard } from '@/components/InputGuard';
 import { Screen } from '@/components/Screen';
-import { SCREENING_TEXT } from '@/constants/text/screening';
+import { SCREENING_QUESTIONS, SCREENING_TEXT } from '@/constants/text/screening';
 import { useDisplayName } from '@/hooks/useDisplayName';
 import { useFormPerson } from '@/hooks/useFormPerson';
 import { useScreeningForm } from '@/hooks/useScreeningForm';
@@ -34,14 +34,12 @@ export function ScreeningScreen({ navigation }: ScreenProps<'Screening'>) {
   const closeButton = (
     <IconButton icon="xmark" label={SCREENING_TEXT.close} isOutlined onPress={() => navigation.goBack()} />
   );
-  const forwardLabel = question.isLast ? SCREENING_TEXT.finish : SCREENING_TEXT.next;
+  const position = SCREENING_TEXT.questionNumber(question.index + 1, SCREENING_QUESTIONS.length);
 
   return (
-    <Screen title={SCREENING_TEXT.title} subtitle={displayName} onBack={goBack} headerAction={closeButton}>
+    <Screen title={position} subtitle={displayName} onBack={goBack} headerAction={closeButton}>
       <InputGuard resetKey={question.index} style={styles.fill}>
-        <FormBody key={question.index} footer={<Button label={forwardLabel} onPress={goForward} />}>
-          <ScreeningQuestionView control={control} index={question.index} respondent={question.respondent} />
-        </FormBody>
+        <ScreeningQuestionView key={question.index} control={control} {...question} onForward={goForward} />
       </InputGuard>
     </Screen>
   );
