@@ -1,7 +1,7 @@
 import type { ScreeningAnswer } from '@/types/records';
 
 import { parseScreeningForm } from './screeningForm';
-import { isDoctorAdvised, listTopicsByAnswer } from './screeningRules';
+import { isDoctorAdvised, listQuestionsByAnswer } from './screeningRules';
 
 const ANSWERS: ScreeningAnswer[] = ['yes', 'sometimes', 'yes', 'sometimes', 'no', 'no', 'no', 'no', 'no', 'no', 'no'];
 
@@ -33,7 +33,9 @@ describe('screening rules', () => {
     expect(isDoctorAdvised(flaggedCount)).toBe(expectedResult);
   });
 
-  it('lists the topics of one answer in question order', () => {
-    expect(listTopicsByAnswer(ANSWERS, 'sometimes')).toEqual(['Repeating questions', 'Finding everyday words']);
+  it('lists the questions with one answer in question order', () => {
+    const topics = listQuestionsByAnswer(ANSWERS, 'sometimes').map(({ topic }) => topic);
+
+    expect(topics).toEqual(['Repeating questions', 'Finding everyday words']);
   });
 });

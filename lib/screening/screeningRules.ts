@@ -19,7 +19,3 @@ export function listQuestionsByAnswer(
 ): ScreeningQuestion[] {
   return SCREENING_QUESTIONS.filter((_question, index) => answers[index] === answer);
 }
-
-export function listTopicsByAnswer(answers: readonly ScreeningAnswer[], answer: ScreeningAnswer): string[] {
-  return listQuestionsByAnswer(answers, answer).map(({ topic }) => topic);
-}
