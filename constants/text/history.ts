@@ -18,7 +18,7 @@ export const HISTORY_TEXT = {
   exercisesSummary: 'Your times, words and answers',
 
   emptyTitle: 'Nothing here yet',
-  emptyMessage: 'Your tests and screenings will be kept here, with charts that show any change over time.',
+  emptyMessage: 'Your tests and screenings will appear here, with charts of any change.',
   startTest: 'Start test',
   noTestsTitle: 'No finished tests yet',
   noTestsMessage: 'The chart begins with your first finished test.',
@@ -29,7 +29,7 @@ export const HISTORY_TEXT = {
 
 export const ENTRY_TEXT = {
   heading: 'Tests and screenings',
-  deleteHint: 'To delete one, swipe it left or choose Edit.',
+  deleteHint: 'Swipe left or tap Edit to delete.',
   edit: 'Edit',
   done: 'Done',
   screening: 'Screening',
@@ -65,7 +65,7 @@ export const TREND_TEXT = {
   next: 'Next test',
   seeResults: 'See results',
   openResults: (description: string) => `${description}. See results`,
-  denseNote: 'Each dot is a test. The line follows their middle values.',
+  denseNote: 'The line follows the middle of the dots.',
   singleSummary: (title: string, result: string) => `${title} chart. 1 test: ${result}.`,
   summary: (title: string, count: number, first: string, last: string) =>
     `${title} chart. ${count} tests, from ${first} to ${last}.`,
@@ -82,7 +82,7 @@ export const EXERCISE_HISTORY_TEXT = {
   listHeading: 'Results',
   mixedRecallModes:
     'Typing words from memory is harder than choosing them from a grid, so compare results of the same kind. ' +
-    'The starting level is for the kind that you used last.',
+    'Only the kind you used last sets the starting level.',
   emptyTitle: 'No results yet',
   emptyMessage: (exercise: string) => `${exercise} is part of both packages. Finish one to begin its chart.`,
   emptyStandardOnlyMessage: (exercise: string) =>
@@ -94,7 +94,7 @@ export const EXERCISE_MEASURES: Record<TestKey, string> = {
   go_no_go: 'Signals answered correctly',
   trail_making_a: 'Time to join the numbers',
   trail_making_b: 'Time to join numbers and letters',
-  sequential_planning: 'Moves beyond the fewest possible',
+  sequential_planning: 'Moves more than needed',
   word_recall_immediate: 'Words recalled straight away',
   word_recall_delayed: 'Words recalled at the end',
   digit_span: 'Longest number repeated',

@@ -4,6 +4,7 @@ import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
 import { format } from 'date-fns/format';
 
 const DAY_MS = 86_400_000;
+const MIN_TICK_COUNT = 3;
 const LABEL_GAP_CHARACTERS = 2;
 
 export interface TimeRange {
@@ -60,7 +61,7 @@ const TICK_INTERVALS = [
 
 /**
  * Ticks on local calendar boundaries, at the shortest interval whose labels fit on an axis that is `characterCapacity`
- * characters wide. If that leaves fewer than 2 ticks, the ends of `range` are labelled instead.
+ * characters wide. If that leaves fewer than 3 ticks, the ends of `range` are labelled instead.
  */
 export function computeTimeTicks(range: TimeRange, characterCapacity: number): TimeTick[] {
   if (range.start === range.end) return [{ epochMs: range.start, label: format(range.start, 'd MMM yyyy') }];
@@ -70,7 +71,7 @@ export function computeTimeTicks(range: TimeRange, characterCapacity: number): T
     (candidate) => (candidate.dayCount / dayCount) * characterCapacity >= candidate.labelLength + LABEL_GAP_CHARACTERS,
   );
   const ticks = interval ? listIntervalTicks(range, interval) : [];
-  if (ticks.length >= 2) return ticks;
+  if (ticks.length >= MIN_TICK_COUNT) return ticks;
 
   const pattern = getEndLabelPattern(dayCount);
   return [range.start, range.end].map((epochMs) => ({ epochMs, label: format(epochMs, pattern) }));

@@ -148,6 +148,12 @@ describe('thinning', () => {
   it('does not let one outlier move the median line', () => {
     const points = [20, 90, 20].map((y, x) => ({ x, y }));
 
-    expect(computeMedianLine(points, 16)).toEqual([{ x: 1, y: 20 }]);
+    expect(computeMedianLine(points, 16).map(({ y }) => y)).toEqual([20]);
+  });
+
+  it('extends the median line from the first point to the last', () => {
+    const points = [0, 10, 20, 30, 40, 50].map((x) => ({ x, y: 20 }));
+
+    expect(computeMedianLine(points, 16).map(({ x }) => x)).toEqual([0, 25, 50]);
   });
 });

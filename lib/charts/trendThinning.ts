@@ -27,8 +27,11 @@ export function computeMedianLine(points: readonly Point[], columnWidth: number)
     if (column && point.x - column[0].x < columnWidth) column.push(point);
     else columns.push([point]);
   }
-  return columns.map((column) => ({
-    x: computeMean(column.map(({ x }) => x)),
-    y: computeMedian(column.map(({ y }) => y)),
-  }));
+  return columns.map((column, columnIndex) => {
+    const y = computeMedian(column.map((point) => point.y));
+    // The outer columns are placed at the outer points, so that the line spans them all.
+    if (columnIndex === 0) return { x: column[0].x, y };
+    if (columnIndex === columns.length - 1) return { x: column[column.length - 1].x, y };
+    return { x: computeMean(column.map((point) => point.x)), y };
+  });
 }

@@ -7,7 +7,7 @@ const SWIPE_STEP_COUNT = 9;
 
 export async function openHistory(page: Page): Promise<void> {
   await pressButton(page, /^History/);
-  await page.getByRole('radio', { name: 'All' }).or(page.getByText('Nothing here yet')).waitFor();
+  await page.getByRole('radio', { name: 'All', exact: true }).or(page.getByText('Nothing here yet')).waitFor();
 }
 
 export function selectOption(page: Page, name: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton, test } from '@/test/browser/fixtures';
+import { expect, pressButton, test } from '@/test/browser/fixtures';
 import { openHistory, selectOption, swipeLeft } from '@/test/browser/historyActions';
 import { studyWords } from '@/test/browser/players/wordRecall';
 import { playTest } from '@/test/browser/playTest';
@@ -124,21 +124,26 @@ test('exercise history', async ({ page, openScenario, capture }) => {
   }
 });
 
-test('exercise history: no results, and an empty range', async ({ page, openScenario, capture }) => {
+test('exercise history: an empty range', async ({ page, openScenario, capture }) => {
   await openScenario('one-session');
   await shiftClock(page, 200);
   await openHistory(page);
   await pressButton(page, /^Each exercise/);
   await selectOption(page, '6 months');
   await capture('exercise-history-empty-range');
+});
 
-  await openScenario('open-session', { test: 'trail_making_a' });
-  await abandonOpenSession(page);
+test('exercise history: a Standard exercise after Quick sessions only', async ({ page, openScenario, capture }) => {
+  await openScenario('same-day');
   await openHistory(page);
-  await page
-    .getByRole('button', { name: /Standard.*Abandoned/ })
-    .last()
-    .click();
-  await pressButton(page, /^Go\/No-Go/);
+  await pressButton(page, 'Edit');
+  const deleteButtons = page.getByRole('button', { name: /^Delete .*Standard/ });
+  for (const remainingCount of [2, 1, 0]) {
+    await deleteButtons.first().click();
+    await pressButton(page, 'Delete');
+    await expect(deleteButtons).toHaveCount(remainingCount);
+  }
+  await pressButton(page, /^Each exercise/);
+  await selectOption(page, 'Digit Span');
   await capture('exercise-history-empty');
 });

@@ -20,7 +20,7 @@ import { SwipeToDelete } from './SwipeToDelete';
 interface EntryRowProps {
   entry: HistoryEntry;
   description: EntryDescription;
-  /** Shows the delete button. */
+  /** Replaces the badge with the delete button. */
   isEditing: boolean;
   onOpen(): void;
   onDelete(): Promise<void>;
@@ -43,7 +43,7 @@ export function EntryRow({ entry, description, isEditing, onOpen, onDelete }: En
               leading={<EntryTile entry={entry} />}
               title={formatDayAndMonth(entry.date)}
               subtitle={description.subtitle}
-              accessory={<OutcomeBadge entry={entry} label={description.outcome} />}
+              accessory={!isEditing && <OutcomeBadge entry={entry} label={description.outcome} />}
             />
           </View>
           <EntryDetails description={description} />

@@ -20,10 +20,13 @@ export function SeriesChips<Value extends string>({ label, options, value, onCha
   const scrollRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Partial<Record<Value, number>>>({});
   const selectedOffset = chipOffsets[value];
+  const [initialValue] = useState(value);
+  const isAnimated = value !== initialValue;
 
   useEffect(() => {
-    if (selectedOffset !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+    if (selectedOffset === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN), animated: isAnimated });
+  }, [selectedOffset, isAnimated]);
 
   return (
     <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
@@ -53,5 +56,5 @@ export function SeriesChips<Value extends string>({ label, options, value, onCha
 const styles = StyleSheet.create({
   // The negative margin cancels the screen padding, so that the chips scroll to the edges of the screen.
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  chips: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.lg },
 });
