@@ -54,14 +54,10 @@ export function formatEntryLabel(entry: HistoryEntry, description: EntryDescript
   return [formatDate(entry.date), subtitle, score, outcome, ...tags, note, reason].filter(Boolean).join(', ');
 }
 
-/** "Standard · 09:30". The time tells apart two sessions of one day. */
-export function formatWithTime(label: string, instant: IsoDateTime | number): string {
-  return `${label} · ${format(instant, 'HH:mm')}`;
-}
-
 function describeSession(session: Session, date: IsoDateTime) {
   return {
-    subtitle: formatWithTime(PACKAGE_LABELS[session.package], date),
+    // The time tells apart two sessions of one day.
+    subtitle: `${PACKAGE_LABELS[session.package]} · ${format(date, 'HH:mm')}`,
     tags: [
       ...(session.assisted ? [ENTRY_TEXT.assisted] : []),
       ...(session.interrupted ? [ENTRY_TEXT.interrupted] : []),

@@ -1,4 +1,4 @@
-import { TREND_TEXT } from '@/constants/text/history';
+import { ENTRY_TEXT, TREND_TEXT } from '@/constants/text/history';
 import type { TrendSample } from '@/lib/charts/trendGeometry';
 import type { ValueScale } from '@/lib/charts/valueAxis';
 import { formatDate } from '@/lib/format/dates';
@@ -24,8 +24,10 @@ export function getUnitLabel({ unitLabel }: TrendSeries, { value }: TrendSample)
   return unitLabel !== null && value === 1 ? unitLabel.replace(/s$/, '') : unitLabel;
 }
 
-export function getMarkerLabel({ markerLabels }: TrendSeries, { isHollow }: TrendSample): string {
-  return isHollow ? markerLabels.hollow : markerLabels.filled;
+/** "Score 84 · Standard", "6 words · Typed" */
+export function formatSampleCaption(series: TrendSeries, sample: TrendSample): string {
+  const valueText = formatValue(series, sample);
+  return `${series.unitLabel === null ? ENTRY_TEXT.score(valueText) : valueText} · ${getMarkerLabel(series, sample)}`;
 }
 
 /** "84 on 10 January 2027, Standard" */
@@ -52,7 +54,14 @@ export function describeSeries(series: TrendSeries): string {
   return sentences.join(' ');
 }
 
+function getMarkerLabel({ markerLabels }: TrendSeries, { isHollow }: TrendSample): string {
+  return isHollow ? markerLabels.hollow : markerLabels.filled;
+}
+
+function formatValue(series: TrendSeries, sample: TrendSample): string {
+  return [formatScore(sample.value), getUnitLabel(series, sample)].filter(Boolean).join(' ');
+}
+
 function formatDatedValue(series: TrendSeries, sample: TrendSample): string {
-  const valueText = [formatScore(sample.value), getUnitLabel(series, sample)].filter(Boolean).join(' ');
-  return TREND_TEXT.valueOnDate(valueText, formatDate(sample.epochMs));
+  return TREND_TEXT.valueOnDate(formatValue(series, sample), formatDate(sample.epochMs));
 }

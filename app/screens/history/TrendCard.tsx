@@ -13,11 +13,10 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { computeTrendGeometry } from '@/lib/charts/trendGeometry';
 import { formatDate } from '@/lib/format/dates';
 import { formatScore } from '@/lib/format/numbers';
-import { formatWithTime } from '@/lib/history/describeEntry';
 import {
   describeSample,
   describeSeries,
-  getMarkerLabel,
+  formatSampleCaption,
   getUnitLabel,
   type TrendSeries,
 } from '@/lib/history/trendSeries';
@@ -118,7 +117,7 @@ export function TrendCard({ series, color, caption, badge, onOpenResults }: Tren
             {formatDate(selectedSample.epochMs)}
           </AppText>
           <AppText variant="caption" color="textSecondary" isCentered>
-            {formatWithTime(getMarkerLabel(series, selectedSample), selectedSample.epochMs)}
+            {formatSampleCaption(series, selectedSample)}
           </AppText>
           <AppText variant="captionBold" color="primary" isCentered>
             {TREND_TEXT.seeResults}
