@@ -11,13 +11,13 @@ it('names the period once, then each domain and size', () => {
   });
 
   expect(sentences).toEqual([
-    'Below your early results from October 2026 to December 2026: overall score by about 9 points, memory by about 19 points.',
+    'From October 2026 to December 2026, scores stayed below your early results: overall score by about 9 points, memory by about 19 points.',
   ]);
 });
 
 it('gives a slope in points a year', () => {
   expect(describeDeclines({ declines: [{ metric: 'memory', rule: 'slope', points: 6.2, ...PERIOD }] })).toEqual([
-    'Falling from October 2026 to December 2026: memory by about 6 points a year.',
+    'From October 2026 to December 2026, scores fell steadily: memory by about 6 points a year.',
   ]);
 });
 

@@ -38,7 +38,7 @@ function renderSustainedChange(summary: SustainedChangeSummary): Markup {
   if (summary.kind === 'change') {
     return html`<div class="panel warning wide">
       <h2>${title}</h2>
-      ${describeDeclines(summary.change).map((sentence) => html`<p>${sentence}</p>`)}
+      ${describeDeclines(summary.change).map((sentence) => html`<p class="decline">${sentence}</p>`)}
     </div>`;
   }
   return html`<div class="panel">

@@ -28,10 +28,10 @@ async function renderText(range?: HistoryRange): Promise<string> {
 
 it.each([
   ['the person', 'Margaret Born 1958'],
-  ['the period', 'Whole history: 12 tests 10 May 2026 to 10 Jan 2027'],
-  ['a lasting change', 'from October 2026 to December 2026: overall score by about 100 points'],
+  ['the period', 'Whole history: 13 tests 10 Apr 2026 to 10 Jan 2027'],
+  ['a lasting change', 'From April 2026 to December 2026, scores fell steadily: memory by about 12 points a year.'],
   ['raw and scaled scores', 'Reaction Time 3000 ms, 12 early taps 0'],
-  ['assistance', '12 of 12 tests taken with help'],
+  ['assistance', '13 of 13 tests taken with help'],
   ['the context', 'Slept badly, Unwell, New medicine, No glasses, Distracted · “A long night”'],
   ['both screenings', 'Self 10 Jan 2027 Observer 10 Jan 2027'],
   ['the risk factors', 'Index High, 18 points 10 Jan 2027 Age 75 or over +4'],

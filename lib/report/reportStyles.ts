@@ -122,6 +122,10 @@ export const REPORT_STYLES = html`<style>
     border-radius: 8px;
     white-space: nowrap;
   }
+  .decline {
+    font-size: 11px;
+    line-height: 14px;
+  }
   .outcome {
     margin: 8px 0;
     font-size: 15px;

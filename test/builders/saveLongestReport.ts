@@ -17,11 +17,12 @@ const LONGEST_RAW_VALUES: Partial<Record<TestKey, Partial<TestResult>>> = {
   digit_span: { rawValue: 0 },
 };
 
-/** Stores the records that give the tallest report: every metric declines, and every optional row is present. */
+/** Stores the records that give the tallest report: both decline rules hold, and every optional row is present. */
 export async function saveLongestReport(repository: Repository, personId: string, note: string): Promise<void> {
-  for (let monthsAgo = 8; monthsAgo > 0; monthsAgo--) {
+  for (let monthsAgo = 9; monthsAgo > 0; monthsAgo--) {
     const completedAt = subMonths(DEFAULT_TIMESTAMP, monthsAgo).toISOString();
-    await saveCompletedSession(repository, { personId, completedAt, assisted: true, score: monthsAgo > 3 ? 100 : 0 });
+    const scores = { score: monthsAgo > 3 ? 100 : 0, domainScores: { memory: 90 + monthsAgo } };
+    await saveCompletedSession(repository, { personId, completedAt, assisted: true, ...scores });
   }
   for (let sessionIndex = 0; sessionIndex < 4; sessionIndex++) await saveLongestSession(repository, personId, note);
 
