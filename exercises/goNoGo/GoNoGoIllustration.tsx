@@ -12,14 +12,14 @@ export function GoNoGoIllustration() {
 
   return (
     <Svg width="100%" height="100%" viewBox="0 0 320 170">
-      <Rect x={22} y={12} width={116} height={116} rx={22} fill={colors.surface} />
+      <Rect x={22} y={12} width={116} height={116} rx={22} fill={colors.background} />
       <Circle cx={80} cy={70} r={36} fill={SIGNAL_COLORS.go} />
       <TapDrawing x={94} y={78} />
       <DrawingText x={80} y={150} fontSize={19}>
         {GO_NO_GO_TEXT.drawingCaptions.go}
       </DrawingText>
 
-      <Rect x={182} y={12} width={116} height={116} rx={22} fill={colors.surface} />
+      <Rect x={182} y={12} width={116} height={116} rx={22} fill={colors.background} />
       <Rect x={207} y={37} width={66} height={66} rx={6} fill={SIGNAL_COLORS.noGo} />
       <Rect x={219} y={64} width={42} height={12} rx={2} fill={SIGNAL_COLORS.noGoBar} />
       <DrawingText x={240} y={150} fontSize={19}>
