@@ -68,7 +68,7 @@ function LaunchedApp() {
   const settings = useAppState((state) => state.settings);
   const refresh = useAppState((state) => state.refresh);
 
-  useEffect(() => lifecycle.subscribeToForeground((isForeground) => isForeground && refresh()), [lifecycle, refresh]);
+  useEffect(() => lifecycle.subscribeToState((state) => state === 'active' && refresh()), [lifecycle, refresh]);
 
   return (
     <AppShell settings={settings}>

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { splitGraphemes } from '@/lib/input/graphemes';
 
 import { AppText } from './AppText';
 
 export function Avatar({ name, size = SIZES.iconTile }: { name: string; size?: number }) {
   const { colors } = useTheme();
-  // Destructuring iterates by code point, so a surrogate pair stays whole.
-  const [initial = ''] = name;
+  const [initial] = splitGraphemes(name);
 
   return (
     <View

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SUSTAINED_CHANGE_TEXT } from '@/constants/text/sustainedChange';
-import { describeDeclines } from '@/lib/explanation/describeSustainedChange';
+import { describeDeclines, formatPeriodLength } from '@/lib/explanation/describeSustainedChange';
 import type { SustainedChange } from '@/lib/scoring/sustainedChange';
 
 import { AppText } from './AppText';
@@ -19,7 +19,7 @@ export function SustainedChangeNotice({ change, children }: SustainedChangeNotic
       tone="warning"
       icon="arrow-trend-down"
       title={SUSTAINED_CHANGE_TEXT.title}
-      message={describeDeclines(change).join('\n')}
+      message={describeDeclines(change, formatPeriodLength).join('\n')}
     >
       <AppText variant="caption" color="textSecondary">
         {SUSTAINED_CHANGE_TEXT.advice}

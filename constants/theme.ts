@@ -1,4 +1,4 @@
-import type { Domain, TextSize } from '@/types/records';
+import type { Domain, RiskIndex, TextSize } from '@/types/records';
 
 export const LIGHT_COLORS = {
   background: '#F8FAFC',
@@ -60,6 +60,9 @@ export const DARK_COLORS: Colors = {
 
 /** A colour that has a matching `…Tint` background. */
 export type Tone = 'primary' | 'success' | 'warning' | 'danger';
+
+/** The bands of the risk scale, in both themes. Each band also has a label. */
+export const RISK_SCALE_COLORS: Record<RiskIndex, string> = { low: '#6EE7B7', moderate: '#FCD34D', high: '#FCA5A5' };
 
 export const BRAND_GRADIENT = ['#4F46E5', '#7C3AED'] as const;
 

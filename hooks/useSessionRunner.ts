@@ -32,7 +32,7 @@ export function useStoredSession(sessionId: string) {
   return useRepositoryQuery(loadSession, { ignoresChanges: true });
 }
 
-/** Creates and starts the session's runner, feeds it foreground changes and keeps the screen on. */
+/** Creates and starts the session's runner, feeds it lifecycle changes and keeps the screen on. */
 export function useSessionRunner(storedSession: StoredSession, exercises: RunnerOptions['exercises']): SessionRunner {
   const { clock, createId, createSeed, keepScreenAwake, lifecycle } = useServices();
   const repository = useAppState((state) => state.repository);
@@ -52,7 +52,7 @@ export function useSessionRunner(storedSession: StoredSession, exercises: Runner
   useEffect(() => {
     runner.start();
   }, [runner]);
-  useEffect(() => lifecycle.subscribeToForeground(runner.handleForegroundChange), [lifecycle, runner]);
+  useEffect(() => lifecycle.subscribeToState(runner.handleLifecycleChange), [lifecycle, runner]);
   useEffect(() => keepScreenAwake(), [keepScreenAwake]);
 
   return runner;

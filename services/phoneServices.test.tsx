@@ -69,25 +69,25 @@ describe('lifecycle', () => {
     addEventListener.mock.calls.find(([subscribedType]) => subscribedType === type)?.[1](state);
   }
 
-  it('reports only the active state as the foreground', () => {
-    createPhoneServices().lifecycle.subscribeToForeground(listener);
+  it('reports each change of the app state', () => {
+    createPhoneServices().lifecycle.subscribeToState(listener);
 
     for (const state of ['inactive', 'background', 'active'] as const) emitEvent('change', state);
 
-    expect(listener.mock.calls).toEqual([[false], [false], [true]]);
+    expect(listener.mock.calls).toEqual([['inactive'], ['background'], ['active']]);
   });
 
   it('reports window focus on Android only', () => {
-    createPhoneServices().lifecycle.subscribeToForeground(listener);
+    createPhoneServices().lifecycle.subscribeToState(listener);
 
     emitEvent('blur', 'active');
     emitEvent('focus', 'active');
 
-    expect(listener.mock.calls).toEqual(Platform.OS === 'android' ? [[false], [true]] : []);
+    expect(listener.mock.calls).toEqual(Platform.OS === 'android' ? [['inactive'], ['active']] : []);
   });
 
   it('removes every listener on unsubscribe', () => {
-    createPhoneServices().lifecycle.subscribeToForeground(listener)();
+    createPhoneServices().lifecycle.subscribeToState(listener)();
 
     const removalCounts = addEventListener.mock.results.map(({ value }) => value.remove.mock.calls.length);
     expect(removalCounts).toEqual(Platform.OS === 'android' ? [1, 1, 1] : [1]);

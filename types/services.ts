@@ -12,12 +12,12 @@ export interface Clock {
   getTimeZone(): string;
 }
 
+/** `inactive`: on screen, but under a call banner, the notification shade or a system dialog. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
 export interface LifecycleService {
-  /**
-   * Reports false for the background, a call and the notification shade, and true on return. The same value may be
-   * reported twice in a row. Returns the unsubscribe function.
-   */
-  subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
+  /** The same state may be reported twice in a row. Returns the unsubscribe function. */
+  subscribeToState(listener: (state: LifecycleState) => void): () => void;
 }
 
 export type SharedFileType = 'json' | 'pdf' | 'sqlite';

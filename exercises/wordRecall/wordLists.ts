@@ -7,7 +7,7 @@ export interface WordList {
 
 /**
  * Concrete nouns of 5 to 7 letters. The 8 words of each set come from 8 different categories, and the sets are matched
- * for total length and for mean log frequency in SUBTLEX-US (Brysbaert and New, 2009). No target is 1 edit away from
+ * for total length and roughly for mean log frequency in SUBTLEX-US (Brysbaert and New, 2009). No target is 1 edit away from
  * another common word (SCOWL size 35), so typo forgiveness does not credit a different word.
  */
 export const WORD_LISTS: readonly WordList[] = [
@@ -67,7 +67,7 @@ export const WORD_LISTS: readonly WordList[] = [
     delayedDistractors: ['Saddle', 'Earring', 'Snail', 'Mango', 'Athlete', 'School', 'Planet', 'Toaster'],
   },
   {
-    targets: ['Kitchen', 'Compass', 'Almond', 'Piano', 'Mermaid', 'Bedroom', 'Tulip', 'Falcon'],
+    targets: ['Kitchen', 'Compass', 'Almond', 'Piano', 'Mermaid', 'Luggage', 'Tulip', 'Falcon'],
     immediateDistractors: ['Dancer', 'Studio', 'Basket', 'Hatchet', 'Sandal', 'Island', 'Biscuit', 'Camel'],
     delayedDistractors: ['Torch', 'Tornado', 'Sailor', 'Trolley', 'Buckle', 'Castle', 'Donkey', 'Letter'],
   },

@@ -1,3 +1,5 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+
 import { DOMAIN_LABELS } from '@/constants/text/labels';
 import { SUSTAINED_CHANGE_TEXT } from '@/constants/text/sustainedChange';
 import { formatMonthAndYear } from '@/lib/format/dates';
@@ -18,14 +20,24 @@ export function describeSustainedChangeSummary(summary: SustainedChangeSummary):
 }
 
 /** One sentence for each rule that holds, with the period, which its declines share, and each domain and size. */
-export function describeDeclines({ declines }: SustainedChange): string[] {
+export function describeDeclines({ declines }: SustainedChange, formatPeriod: (decline: Decline) => string): string[] {
   return (['level', 'slope'] as const).flatMap((rule) => {
     const ruleDeclines = declines.filter((decline) => decline.rule === rule);
     if (ruleDeclines.length === 0) return [];
-    const { startedAt, endedAt } = ruleDeclines[0];
-    const period = SUSTAINED_CHANGE_TEXT.period(formatMonthAndYear(startedAt), formatMonthAndYear(endedAt));
-    return SUSTAINED_CHANGE_TEXT[rule].sentence(period, ruleDeclines.map(describeSize).join(', '));
+    return SUSTAINED_CHANGE_TEXT[rule].sentence(
+      formatPeriod(ruleDeclines[0]),
+      ruleDeclines.map(describeSize).join(', '),
+    );
   });
+}
+
+export function formatPeriodDates({ startedAt, endedAt }: Decline): string {
+  return SUSTAINED_CHANGE_TEXT.periodDates(formatMonthAndYear(startedAt), formatMonthAndYear(endedAt));
+}
+
+/** For screens on the way into a test, where a recent date would reveal the answers to Orientation. */
+export function formatPeriodLength({ startedAt, endedAt }: Decline): string {
+  return SUSTAINED_CHANGE_TEXT.periodLength(differenceInCalendarMonths(endedAt, startedAt) + 1);
 }
 
 function describeSize({ metric, rule, points }: Decline): string {

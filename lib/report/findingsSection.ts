@@ -1,6 +1,10 @@
 import { STATUS_LABELS } from '@/constants/text/labels';
 import { DOCUMENT_TEXT } from '@/constants/text/report';
-import { describeDeclines, describeSustainedChangeSummary } from '@/lib/explanation/describeSustainedChange';
+import {
+  describeDeclines,
+  describeSustainedChangeSummary,
+  formatPeriodDates,
+} from '@/lib/explanation/describeSustainedChange';
 import { explainStatus } from '@/lib/explanation/explainStatus';
 import { formatScore } from '@/lib/format/numbers';
 import { computeBaseline } from '@/lib/scoring/baseline';
@@ -38,7 +42,7 @@ function renderSustainedChange(summary: SustainedChangeSummary): Markup {
   if (summary.kind === 'change') {
     return html`<div class="panel warning wide">
       <h2>${title}</h2>
-      ${describeDeclines(summary.change).map((sentence) => html`<p class="decline">${sentence}</p>`)}
+      ${describeDeclines(summary.change, formatPeriodDates).map((sentence) => html`<p class="decline">${sentence}</p>`)}
     </div>`;
   }
   return html`<div class="panel">

@@ -5,6 +5,7 @@ import { saveOpenSession } from '@/test/builders/saveOpenSession';
 import { buildTestScore } from '@/test/builders/testScore';
 import { createInMemoryRepository } from '@/test/fakes/inMemoryRepository';
 import type { TestKey } from '@/types/records';
+import type { LifecycleState } from '@/types/services';
 
 import { completeFinishedSessions } from './completeFinishedSessions';
 import type { ExerciseTraits } from './runnerTypes';
@@ -51,10 +52,10 @@ async function startRunner(nextTestKey: TestKey, savedAgoMs = 0) {
       runner.completePractice({ isSuccessful: true, message: 'Well done.' });
       await runner.startScoredRound();
     },
-    async backgroundFor(durationMs: number) {
-      await runner.handleForegroundChange(false);
+    async leaveApp(durationMs: number, state: LifecycleState = 'background') {
+      await runner.handleLifecycleChange(state);
       epochMs += durationMs;
-      await runner.handleForegroundChange(true);
+      await runner.handleLifecycleChange('active');
     },
   };
 }
@@ -95,44 +96,53 @@ describe('progress', () => {
 
 describe('background', () => {
   it('keeps a timed round after exactly 2 minutes', async () => {
-    const { getState, enterScoredRound, backgroundFor } = await startRunner('reaction_time');
+    const { getState, enterScoredRound, leaveApp } = await startRunner('reaction_time');
     await enterScoredRound();
 
-    await backgroundFor(2 * MINUTE_MS);
+    await leaveApp(2 * MINUTE_MS);
 
     expect(getState()).toMatchObject({ step: { kind: 'round' }, overlay: { kind: 'paused' } });
   });
 
   it('restarts a timed round after more than 2 minutes', async () => {
-    const { getState, enterScoredRound, backgroundFor } = await startRunner('reaction_time');
+    const { getState, enterScoredRound, leaveApp } = await startRunner('reaction_time');
     await enterScoredRound();
 
-    await backgroundFor(2 * MINUTE_MS + 1);
+    await leaveApp(2 * MINUTE_MS + 1);
 
     expect(getState().step).toEqual({ kind: 'instructions', isRestart: true });
   });
 
-  it('keeps an untimed round after more than 2 minutes', async () => {
-    const { getState, enterScoredRound, backgroundFor } = await startRunner('orientation');
+  it('keeps a timed round under the notification shade for any time', async () => {
+    const { getState, enterScoredRound, leaveApp } = await startRunner('reaction_time');
     await enterScoredRound();
 
-    await backgroundFor(10 * MINUTE_MS);
+    await leaveApp(10 * MINUTE_MS, 'inactive');
+
+    expect(getState()).toMatchObject({ step: { kind: 'round' }, overlay: { kind: 'paused' } });
+  });
+
+  it('keeps an untimed round after more than 2 minutes', async () => {
+    const { getState, enterScoredRound, leaveApp } = await startRunner('orientation');
+    await enterScoredRound();
+
+    await leaveApp(10 * MINUTE_MS);
 
     expect(getState().step.kind).toBe('round');
   });
 
   it('stores the session as paused', async () => {
-    const { repository, sessionId, backgroundFor } = await startRunner('reaction_time');
+    const { repository, sessionId, leaveApp } = await startRunner('reaction_time');
 
-    await backgroundFor(3 * MINUTE_MS);
+    await leaveApp(3 * MINUTE_MS);
 
     expect(await repository.getSession(sessionId)).toMatchObject({ state: 'paused' });
   });
 
   it('gives a restarted study phase the next word list', async () => {
-    const { runner, getState, enterScoredRound, backgroundFor } = await startRunner('word_recall_immediate');
+    const { runner, getState, enterScoredRound, leaveApp } = await startRunner('word_recall_immediate');
     await enterScoredRound();
-    await backgroundFor(3 * MINUTE_MS);
+    await leaveApp(3 * MINUTE_MS);
     await runner.resume();
 
     await enterScoredRound();

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { getStorageErrorKind } from '@/lib/db/storageError';
 import type { PracticeFeedback, Round } from '@/types/exercise';
 import type { TestScore } from '@/types/records';
+import type { LifecycleState } from '@/types/services';
 
 import type { RunnerOptions, RunnerOverlay, RunnerState } from './runnerTypes';
 import { createSessionProgress, type RetryableWrite } from './sessionProgress';
@@ -140,11 +141,10 @@ export function createSessionRunner(options: RunnerOptions) {
     },
 
     /** Measures absence on wall time, because the uptime clock stops while the phone sleeps. */
-    async handleForegroundChange(isForeground: boolean) {
-      if (!isForeground) {
-        backgroundEpochMs ??= clock.getEpochMs();
-        return pause();
-      }
+    async handleLifecycleChange(state: LifecycleState) {
+      if (state === 'background') backgroundEpochMs ??= clock.getEpochMs();
+      if (state !== 'active') return pause();
+
       const absenceMs = Math.abs(clock.getEpochMs() - (backgroundEpochMs ?? clock.getEpochMs()));
       backgroundEpochMs = null;
       if (absenceMs > BACKGROUND_LIMIT_MS && isInTimedRound()) {

@@ -2,7 +2,7 @@ import { TextInput } from 'react-native';
 
 import { createRecordId } from '@/test/builders/records';
 import type { Repository } from '@/types/repository';
-import type { Services, TimePickerProps } from '@/types/services';
+import type { LifecycleState, Services, TimePickerProps } from '@/types/services';
 import type { StorageService } from '@/types/storage';
 
 import { createFakeNotifications } from './fakeNotifications';
@@ -21,7 +21,7 @@ export function createFakeStorage(repository: Repository): StorageService {
 
 /** The clock follows Jest's fake timers; `jest.setSystemTime` moves only wall time, as sleep does on a phone. */
 export function createFakeServices(storage: StorageService) {
-  const foregroundListeners = new Set<(isForeground: boolean) => void>();
+  const lifecycleListeners = new Set<(state: LifecycleState) => void>();
   const cachedFiles = new Map<string, string>();
   let seedCount = 0;
 
@@ -44,9 +44,9 @@ export function createFakeServices(storage: StorageService) {
       clearCache: async () => cachedFiles.clear(),
     },
     lifecycle: {
-      subscribeToForeground(listener) {
-        foregroundListeners.add(listener);
-        return () => foregroundListeners.delete(listener);
+      subscribeToState(listener) {
+        lifecycleListeners.add(listener);
+        return () => lifecycleListeners.delete(listener);
       },
     },
     notifications: createFakeNotifications(),
@@ -65,7 +65,7 @@ export function createFakeServices(storage: StorageService) {
     ...services,
     /** File contents by URI. A rendered PDF holds its HTML. */
     cachedFiles,
-    setForeground: (isForeground: boolean) => foregroundListeners.forEach((listener) => listener(isForeground)),
+    setLifecycleState: (state: LifecycleState) => lifecycleListeners.forEach((listener) => listener(state)),
   };
 }
 

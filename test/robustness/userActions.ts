@@ -135,9 +135,9 @@ async function pauseSession(simulation: Simulation) {
 async function backgroundAppDuringRound(simulation: Simulation) {
   const { running, session } = getRunningSession(simulation);
   await enterScoredRound(running);
-  await running.runner.handleForegroundChange(false);
+  await running.runner.handleLifecycleChange('background');
   simulation.clock.addMilliseconds(simulation.random.pickItem([1, 3, 45]) * MINUTE_MS);
-  await running.runner.handleForegroundChange(true);
+  await running.runner.handleLifecycleChange('active');
   session.state = 'paused';
 }
 

@@ -28,8 +28,8 @@ export async function renderApp(services: FakeServices): Promise<void> {
 
 /** Sends the app to the background for `durationMs` of wall time, during which its timers do not run. */
 export async function backgroundApp(services: FakeServices, durationMs: number): Promise<void> {
-  await act(async () => services.setForeground(false));
+  await act(async () => services.setLifecycleState('background'));
   jest.setSystemTime(Date.now() + durationMs);
-  await act(async () => services.setForeground(true));
+  await act(async () => services.setLifecycleState('active'));
   await waitForInput();
 }

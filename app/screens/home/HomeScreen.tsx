@@ -2,6 +2,7 @@ import { QueryView } from '@/components/QueryView';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { useHomeSummary } from '@/hooks/useHomeSummary';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -12,12 +13,13 @@ import { ScoreCard } from './ScoreCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const person = useActivePerson();
+  const displayName = useDisplayName(person);
   const query = useHomeSummary(person.id);
 
   return (
     <ScreenFrame>
       <HomeHeader
-        name={person.name}
+        name={displayName}
         onSwitchPerson={() => navigation.navigate('PersonSwitcher')}
         onOpenSettings={() => navigation.navigate('Settings')}
       />

@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { REPORT_TEXT } from '@/constants/text/report';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { useReportData } from '@/hooks/useReportData';
 import { hasReportContent } from '@/lib/report/reportData';
 import type { ScreenProps } from '@/types/navigation';
@@ -13,10 +14,11 @@ import { ReportForm } from './ReportForm';
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const person = useActivePerson();
+  const displayName = useDisplayName(person);
   const query = useReportData(person.id);
 
   return (
-    <Screen title={REPORT_TEXT.title} subtitle={person.name}>
+    <Screen title={REPORT_TEXT.title} subtitle={displayName}>
       <QueryView query={query}>
         {(data) =>
           hasReportContent(data) ? (

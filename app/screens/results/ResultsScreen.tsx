@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { RESULTS_TEXT } from '@/constants/text/results';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { useSessionResults } from '@/hooks/useSessionResults';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -18,6 +19,7 @@ import { CompletedResults } from './CompletedResults';
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
   const { sessionId, isJustCompleted = false } = route.params;
   const person = useActivePerson();
+  const displayName = useDisplayName(person);
   const query = useSessionResults(sessionId);
   const scrollRef = useRef<ScrollView>(null);
 
@@ -26,7 +28,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
   const homeButton = <Button label={RESULTS_TEXT.openHome} icon="house" onPress={() => navigation.popToTop()} />;
 
   return (
-    <Screen title={RESULTS_TEXT.title} subtitle={person.name}>
+    <Screen title={RESULTS_TEXT.title} subtitle={displayName}>
       <QueryView query={query}>
         {(results) => (
           <ScreenBody scrollRef={scrollRef} footer={homeButton}>

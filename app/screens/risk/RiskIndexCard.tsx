@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { RISK_INDEX_LABELS } from '@/constants/text/labels';
 import { RISK_TEXT } from '@/constants/text/risk';
-import { DARK_COLORS, SPACING } from '@/constants/theme';
+import { RISK_SCALE_COLORS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatCount } from '@/lib/format/numbers';
 import { getBandPosition } from '@/lib/risk/riskScale';
@@ -12,11 +12,10 @@ import { RISK_INDEX_RANGES } from '@/lib/scoring/risk';
 import type { RiskIndex } from '@/types/records';
 
 const { low, moderate, high } = RISK_INDEX_RANGES;
-/** The dark theme's tones serve both themes: those of the light theme are darkened for text. */
-const BANDS: { index: RiskIndex; fill: string; range: string }[] = [
-  { index: 'low', fill: DARK_COLORS.success, range: RISK_TEXT.range(low.min, low.max) },
-  { index: 'moderate', fill: DARK_COLORS.warning, range: RISK_TEXT.range(moderate.min, moderate.max) },
-  { index: 'high', fill: DARK_COLORS.danger, range: RISK_TEXT.openRange(high.min) },
+const BANDS: { index: RiskIndex; range: string }[] = [
+  { index: 'low', range: RISK_TEXT.range(low.min, low.max) },
+  { index: 'moderate', range: RISK_TEXT.range(moderate.min, moderate.max) },
+  { index: 'high', range: RISK_TEXT.openRange(high.min) },
 ];
 const MARKER_SIZE = 26;
 
@@ -56,14 +55,14 @@ export function RiskIndexCard({ index, points, dateText }: { index: RiskIndex; p
   );
 }
 
-function Band({ index, fill, range, markerPosition }: (typeof BANDS)[number] & { markerPosition: number | null }) {
+function Band({ index, range, markerPosition }: (typeof BANDS)[number] & { markerPosition: number | null }) {
   const { colors } = useTheme();
   const isCurrent = markerPosition !== null;
 
   return (
     <View accessible style={styles.band}>
       <View style={styles.track}>
-        <View style={[styles.bar, { backgroundColor: fill }]} />
+        <View style={[styles.bar, { backgroundColor: RISK_SCALE_COLORS[index] }]} />
         {isCurrent && (
           <View style={styles.markerRange}>
             <View

@@ -11,6 +11,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { PACKAGE_PICKER_TEXT } from '@/constants/text/runner';
 import { SPACING } from '@/constants/theme';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { usePackagePicker, type SessionChoice } from '@/hooks/usePackagePicker';
 import type { ScreenProps } from '@/types/navigation';
 import type { PackageKey, Session } from '@/types/records';
@@ -21,6 +22,7 @@ const PACKAGE_KEYS: PackageKey[] = ['quick', 'standard'];
 
 export function PackagePickerScreen({ navigation }: ScreenProps<'PackagePicker'>) {
   const person = useActivePerson();
+  const displayName = useDisplayName(person);
   const { query, beginSession } = usePackagePicker(person);
 
   async function openRunner(choice: SessionChoice, openSession: Session | null) {
@@ -29,7 +31,7 @@ export function PackagePickerScreen({ navigation }: ScreenProps<'PackagePicker'>
   }
 
   return (
-    <Screen title={PACKAGE_PICKER_TEXT.title} subtitle={PACKAGE_PICKER_TEXT.subtitle(person.name)}>
+    <Screen title={PACKAGE_PICKER_TEXT.title} subtitle={PACKAGE_PICKER_TEXT.subtitle(displayName)}>
       <QueryView query={query}>
         {({ lastPackage, openSession }) => (
           <PackageForm lastPackage={lastPackage} onBegin={(choice) => openRunner(choice, openSession)} />
