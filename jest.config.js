@@ -13,6 +13,12 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      // Metro uses this ES module build. In the CommonJS build the worklets plugin misses the gesture callbacks.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/lib/module/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/**/*.test.ts'],
   };

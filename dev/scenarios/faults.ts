@@ -5,13 +5,15 @@ import type { Services } from '@/types/services';
 
 export type Fault = (services: Services) => Services;
 
-/** Every method that only a screen's own query calls; launch does not depend on them. */
+/** Every screen's query calls at least one of these. Launch calls none. */
 const SCREEN_READS = [
   'getSession',
   'getSessionComparison',
+  'getLatestCompletedSession',
   'listCompletedSessions',
   'listTestHistory',
   'getScreening',
+  'listLatestRiskProfiles',
 ] as const;
 
 function overrideRepository(createOverrides: (repository: Repository) => Partial<Repository>): Fault {
@@ -64,13 +66,24 @@ export const failFirstWriteAttempts = overrideRepository((repository) => {
   };
 });
 
-function replaceScreenReads(read: () => Promise<never>): Fault {
-  return overrideRepository(() => Object.fromEntries(SCREEN_READS.map((methodName) => [methodName, read])));
+export const rejectRead = () => Promise.reject(new StorageError('unknown', 'injected read failure'));
+
+export const stallRead = () => new Promise<never>(() => {});
+
+/** With `start` 'first_tap', Home loads and the screen that is opened from it gets the fault. */
+export function replaceScreenReads(read: () => Promise<never>, start: 'launch' | 'first_tap'): Fault {
+  return overrideRepository((repository) => {
+    let isActive = start === 'launch';
+    document.addEventListener('pointerdown', () => (isActive = true), { capture: true });
+    return Object.fromEntries(
+      SCREEN_READS.map((methodName) => [
+        methodName,
+        (...parameters: unknown[]) =>
+          isActive ? read() : Reflect.apply(repository[methodName], repository, parameters),
+      ]),
+    );
+  });
 }
-
-export const failReads = replaceScreenReads(() => Promise.reject(new StorageError('unknown', 'injected read failure')));
-
-export const stallReads = replaceScreenReads(() => new Promise(() => {}));
 
 /** Reading the status of the latest session throws, which Home does while rendering. */
 export const failRender = overrideRepository((repository) => ({
@@ -92,6 +105,15 @@ export const disableSharing: Fault = (services) => ({
   ...services,
   files: { ...services.files, shareFile: async () => false },
 });
+
+export const failFileOperations: Fault = (services) => {
+  const fail = () => Promise.reject(new Error('injected file failure'));
+  return {
+    ...services,
+    files: { ...services.files, writeCacheFile: fail, clearCache: fail },
+    printer: { renderPdf: fail },
+  };
+};
 
 export const failScheduling: Fault = (services) => ({
   ...services,

@@ -10,6 +10,16 @@ import type { Repository } from '@/types/repository';
 
 const TYPICAL_SCORES: DomainScores = { memory: 78, attention: 80, planning: 80, orientation: 100, emotions: 86 };
 const NOISE_POINTS = 7;
+/** About 1 KB, the size of a real test's trials, so that the database and the export have a realistic size. */
+const SAMPLE_TRIALS_JSON = JSON.stringify(
+  Array.from({ length: 12 }, (_trial, index) => ({
+    index,
+    delayMs: 2400,
+    onsetMs: 81234.5,
+    responseMs: 81612.5,
+    isSample: true,
+  })),
+);
 /** For tests that count correct answers: the number of equal steps between 0 and 100. */
 const SCORE_STEP_COUNTS: Partial<Record<TestKey, number>> = {
   go_no_go: 20,
@@ -48,6 +58,7 @@ export async function saveSampleHistory(repository: Repository, personId: string
       personId,
       completedAt: getDaysAgo(daysSinceLastSession + Math.round(laterSessionCount * intervalDays)),
       package: laterSessionCount % 4 === 3 ? 'quick' : 'standard',
+      trialsJson: SAMPLE_TRIALS_JSON,
       scaledScores: drawScaledScores(random, getOffsets?.(sessionIndex) ?? {}),
     });
   }

@@ -8,6 +8,7 @@ import { EXERCISE_HISTORY_TEXT } from '@/constants/text/history';
 import { TEST_LABELS } from '@/constants/text/labels';
 import { SPACING } from '@/constants/theme';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { useExerciseHistory } from '@/hooks/useExerciseHistory';
 import type { HistoryRange } from '@/lib/history/historyRange';
 import type { ScreenProps } from '@/types/navigation';
@@ -24,11 +25,12 @@ const EXERCISE_OPTIONS = PACKAGE_TESTS.standard.map((testKey) => ({
 export function ExerciseHistoryScreen({ navigation, route }: ScreenProps<'ExerciseHistory'>) {
   const { testKey } = route.params;
   const person = useActivePerson();
+  const displayName = useDisplayName(person);
   const query = useExerciseHistory(person.id, testKey);
   const [range, setRange] = useState<HistoryRange>('all');
 
   return (
-    <Screen title={EXERCISE_HISTORY_TEXT.title} subtitle={person.name}>
+    <Screen title={EXERCISE_HISTORY_TEXT.title} subtitle={displayName}>
       <View style={styles.chips}>
         <SeriesChips
           label={EXERCISE_HISTORY_TEXT.exerciseGroup}

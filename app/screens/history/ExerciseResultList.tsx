@@ -20,7 +20,7 @@ import {
 import type { HistoryRange } from '@/lib/history/historyRange';
 import type { TestKey } from '@/types/records';
 
-import { EmptyRangeCard, NoResultsCard } from './EmptyChartCard';
+import { EmptyRangeCard, NoResultsCard } from './EmptyCards';
 import { RangeTabs } from './RangeTabs';
 import { TrendCard } from './TrendCard';
 import { YearList } from './YearList';

@@ -13,7 +13,7 @@ import { filterByRange, type HistoryRange } from '@/lib/history/historyRange';
 import type { PersonHistory } from '@/lib/history/personHistory';
 import type { RootStackParams } from '@/types/navigation';
 
-import { EmptyRangeCard, NoResultsCard } from './EmptyChartCard';
+import { EmptyRangeCard, NoResultsCard } from './EmptyCards';
 import { EntryRow } from './EntryRow';
 import { RangeTabs } from './RangeTabs';
 import { ScoreTrends } from './ScoreTrends';

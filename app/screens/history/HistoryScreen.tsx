@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { HISTORY_TEXT } from '@/constants/text/history';
 import { useActivePerson } from '@/hooks/useActivePerson';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { usePersonHistory } from '@/hooks/usePersonHistory';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -12,10 +13,11 @@ import { HistoryList } from './HistoryList';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const person = useActivePerson();
+  const displayName = useDisplayName(person);
   const query = usePersonHistory(person.id);
 
   return (
-    <Screen title={HISTORY_TEXT.title} subtitle={person.name}>
+    <Screen title={HISTORY_TEXT.title} subtitle={displayName}>
       <QueryView query={query}>
         {(history) =>
           history.entries.length > 0 ? (

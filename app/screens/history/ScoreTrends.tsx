@@ -22,7 +22,7 @@ import type { Metric } from '@/lib/scoring/sustainedChange';
 import type { RootStackParams } from '@/types/navigation';
 import type { TestKey } from '@/types/records';
 
-import { EmptyRangeCard } from './EmptyChartCard';
+import { EmptyRangeCard } from './EmptyCards';
 import { SeriesChips } from './SeriesChips';
 import { TrendCard } from './TrendCard';
 

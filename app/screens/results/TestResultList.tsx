@@ -10,9 +10,8 @@ import { RESULTS_TEXT } from '@/constants/text/results';
 import { DOMAIN_ICONS } from '@/constants/theme';
 import { formatScore } from '@/lib/format/numbers';
 import { formatRawResult } from '@/lib/format/rawValues';
+import { isWordRecall } from '@/lib/history/exerciseSeries';
 import type { RecallMode, TestKey, TestResultSummary } from '@/types/records';
-
-const RECALL_TESTS: readonly TestKey[] = ['word_recall_immediate', 'word_recall_delayed'];
 
 interface TestResultListProps {
   results: TestResultSummary[];
@@ -38,7 +37,7 @@ function TestResultRow({ result, recallMode, onOpenTest }: TestResultRowProps) {
   const score = formatScore(result.scaled);
   const captions = [
     formatRawResult(testKey, result),
-    ...(RECALL_TESTS.includes(testKey) ? [RECALL_MODE_LABELS[recallMode]] : []),
+    ...(isWordRecall(testKey) ? [RECALL_MODE_LABELS[recallMode]] : []),
   ];
   const label = [TEST_LABELS[testKey], ...captions, RESULTS_TEXT.testScore(score)].join(', ');
 

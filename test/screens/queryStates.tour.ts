@@ -1,0 +1,36 @@
+import { pressButton, test } from '@/test/browser/fixtures';
+
+/** The button on Home that opens each screen. */
+const SCREEN_BUTTONS = {
+  results: /^Latest score/,
+  history: /^History/,
+  risk: /^Risk profile/,
+  report: /^Report/,
+  people: /switch person$/,
+  picker: 'Start test',
+};
+
+for (const state of ['loading', 'read-error']) {
+  test(`${state} states`, async ({ page, openScenario, capture }) => {
+    for (const [screenName, buttonName] of Object.entries(SCREEN_BUTTONS)) {
+      await openScenario(`${state}-after-home`);
+      await pressButton(page, buttonName);
+      await capture(`${screenName}-${state}`);
+    }
+  });
+}
+
+test('failed file operations', async ({ page, openScenario, capture }) => {
+  await openScenario('file-error');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Export all data/);
+  await page.getByText('The export did not finish').waitFor();
+  await capture('settings-export-failed');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^Delete all data/);
+  await page.getByRole('textbox').fill('delete');
+  await pressButton(page, 'Delete everything');
+  await page.getByText('That was not saved').waitFor();
+  await capture('settings-deletion-failed');
+});
