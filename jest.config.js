@@ -2,6 +2,8 @@
 process.env.TZ = 'UTC';
 
 const sharedOptions = {
+  // Avoids a slow global lookup in Jest's sandbox on every call, which dominates the property tests.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
 };
