@@ -16,7 +16,7 @@ export function useDataManagement() {
   const reportStorageError = useAppState((state) => state.reportStorageError);
   const { updateSettings } = useSettings();
   const { preparingType, writeExport, shareExport } = useExportSharing();
-  const runMutation = useRepositoryMutation();
+  const runMutation = useRepositoryMutation(COMMON_TEXT.deleteFailedTitle);
   const showDialog = useDialog();
 
   async function writeFullExport() {

@@ -1,3 +1,4 @@
+import { COMMON_TEXT } from '@/constants/text/common';
 import { DELETION_TEXT } from '@/constants/text/history';
 import { describeDeletion } from '@/lib/history/describeDeletion';
 import type { HistoryEntry } from '@/lib/history/historyEntries';
@@ -9,7 +10,7 @@ import { useRepositoryMutation } from './useRepositoryMutation';
 /** Returns a function that asks for confirmation and then deletes a session or a screening. It never rejects. */
 export function useEntryDeletion(sessions: readonly CompletedSession[]) {
   const showDialog = useDialog();
-  const runMutation = useRepositoryMutation();
+  const runMutation = useRepositoryMutation(COMMON_TEXT.deleteFailedTitle);
 
   return async function deleteEntry(entry: HistoryEntry): Promise<void> {
     const choice = await showDialog({

@@ -12,19 +12,21 @@ import type { Repository } from '@/types/repository';
 import { useDialog } from './useDialog';
 import { useRepositoryMutation } from './useRepositoryMutation';
 import { useRepositoryQuery } from './useRepositoryQuery';
+import { useSettings } from './useSettings';
 
 export function usePersonSwitcher() {
   const { clock, files } = useServices();
   const persons = useAppState((state) => state.persons);
   const showDialog = useDialog();
-  const runMutation = useRepositoryMutation();
+  const runDeletion = useRepositoryMutation(COMMON_TEXT.deleteFailedTitle);
+  const { updateSettings } = useSettings();
   const query = useRepositoryQuery(
     useCallback((repository: Repository) => loadPersonSummaries(repository, clock.getEpochMs()), [clock]),
   );
 
   /** Resolves to whether the choice was saved. */
   function selectPerson(person: Person): Promise<boolean> {
-    return runMutation((repository) => repository.updateSettings({ activePersonId: person.id }));
+    return updateSettings({ activePersonId: person.id });
   }
 
   async function requestDeletion(person: Person) {
@@ -39,7 +41,7 @@ export function usePersonSwitcher() {
     });
     if (choice !== 'delete') return;
 
-    await runMutation(async (repository) => {
+    await runDeletion(async (repository) => {
       // Cached exports hold the person's records. They go first, so that a failure leaves the person to delete again.
       await files.clearCache();
       await repository.deletePerson(person.id);

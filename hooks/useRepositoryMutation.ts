@@ -9,7 +9,7 @@ import { useDialog } from './useDialog';
  * Returns a function that runs a write and refreshes the app's state. A failed write opens a retry dialog.
  * The function resolves to whether the write succeeded; it never rejects.
  */
-export function useRepositoryMutation() {
+export function useRepositoryMutation(failureTitle = COMMON_TEXT.saveFailedTitle) {
   const repository = useAppState((state) => state.repository);
   const refresh = useAppState((state) => state.refresh);
   const reportStorageError = useAppState((state) => state.reportStorageError);
@@ -20,7 +20,7 @@ export function useRepositoryMutation() {
     reportStorageError(error);
     if (errorKind === 'corrupt') return false;
     const choice = await showDialog({
-      title: COMMON_TEXT.saveFailedTitle,
+      title: failureTitle,
       message: errorKind === 'full' ? COMMON_TEXT.storageFullMessage : COMMON_TEXT.saveFailedMessage,
       icon: 'triangle-exclamation',
       tone: 'warning',

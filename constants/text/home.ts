@@ -21,7 +21,7 @@ export const HOME_TEXT = {
   screeningSummary: (timeAgo: string) => `Last taken ${timeAgo}`,
   riskProfile: 'Risk profile',
   riskProfileEmpty: 'What you can change',
-  riskProfileSummary: (timeAgo: string) => `Saved ${timeAgo}`,
+  riskProfileSummary: (timeAgo: string) => timeAgo.charAt(0).toUpperCase() + timeAgo.slice(1),
   riskIndex: (label: string) => `Risk Index ${label}`,
   report: 'Report for your doctor',
   reportSummary: 'A summary to print or share',

@@ -1,7 +1,7 @@
 export const RAW_VALUE_TEXT = {
   units: {
     milliseconds: 'milliseconds',
-    percentCorrect: '% correct',
+    percentCorrect: 'per cent',
     seconds: 'seconds',
     extraMoves: 'extra moves',
     words: 'words',

@@ -1,5 +1,3 @@
-import { subDays } from 'date-fns/subDays';
-
 import { PACKAGE_TESTS, TEST_DOMAINS } from '@/constants/tests';
 import { createRandom, type Random } from '@/lib/random';
 import { clampValue } from '@/lib/statistics';
@@ -9,6 +7,7 @@ import type { DomainScores, Person, ScreeningAnswer, TestKey } from '@/types/rec
 import type { Repository } from '@/types/repository';
 
 const TYPICAL_SCORES: DomainScores = { memory: 78, attention: 80, planning: 80, orientation: 100, emotions: 86 };
+const MS_PER_DAY = 86_400_000;
 const NOISE_POINTS = 7;
 /** About 1 KB, the size of a real test's trials, so that the database and the export have a realistic size. */
 const SAMPLE_TRIALS_JSON = JSON.stringify(
@@ -39,7 +38,7 @@ export interface SampleHistory {
 }
 
 export function getDaysAgo(dayCount: number): string {
-  return subDays(Date.now(), dayCount).toISOString();
+  return new Date(Date.now() - dayCount * MS_PER_DAY).toISOString();
 }
 
 export async function createSamplePerson(repository: Repository, overrides: Partial<Person>): Promise<string> {
@@ -49,14 +48,14 @@ export async function createSamplePerson(repository: Repository, overrides: Part
 }
 
 export async function saveSampleHistory(repository: Repository, personId: string, history: SampleHistory) {
-  const { sessionCount, intervalDays = 30.5, daysSinceLastSession = 28, getOffsets } = history;
+  const { sessionCount, intervalDays = 30.4, daysSinceLastSession = 28, getOffsets } = history;
   const random = createRandom(sessionCount);
 
   for (let sessionIndex = 0; sessionIndex < sessionCount; sessionIndex++) {
     const laterSessionCount = sessionCount - 1 - sessionIndex;
     await saveCompletedSession(repository, {
       personId,
-      completedAt: getDaysAgo(daysSinceLastSession + Math.round(laterSessionCount * intervalDays)),
+      completedAt: getDaysAgo(daysSinceLastSession + laterSessionCount * intervalDays),
       package: laterSessionCount % 4 === 3 ? 'quick' : 'standard',
       trialsJson: SAMPLE_TRIALS_JSON,
       scaledScores: drawScaledScores(random, getOffsets?.(sessionIndex) ?? {}),

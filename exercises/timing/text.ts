@@ -1,4 +1,4 @@
 export const RESPONSE_AREA_TEXT = {
-  pad: 'Tap here',
+  pad: 'Tap area',
   formatProgress: (trialNumber: number, trialCount: number) => `${trialNumber} of ${trialCount}`,
 };

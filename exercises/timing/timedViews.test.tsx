@@ -74,7 +74,7 @@ describe('Reaction Time', () => {
     await advanceToCircleOnset();
     await advanceTime(500);
 
-    fireEvent(screen.getByRole('button', { name: 'Tap here' }), 'accessibilityAction');
+    fireEvent(screen.getByRole('button', { name: 'Tap area' }), 'accessibilityAction');
     await advanceTime(500);
 
     expect(round.getFeedback()?.isSuccessful).toBe(true);

@@ -29,7 +29,7 @@ async function listDetailTexts(sessions: SessionOptions[]) {
 
 describe('reason', () => {
   it('counts the sessions toward a missing baseline', async () => {
-    expect((await explainLatest([{}])).short.reason).toBe('Baseline: 1 of 3 tests.');
+    expect((await explainLatest([{}])).short.headline).toBe('Baseline: 1 of 3 tests.');
   });
 
   it.each([
@@ -116,7 +116,8 @@ describe('change of package', () => {
 
   it('names the package as the possible cause in the short form', async () => {
     expect((await explainLatest([...BASELINE, LOW_DIGIT_SPAN])).short).toEqual({
-      reason: 'Memory is 21 points below your baseline. The change of package may be the cause.',
+      headline: 'Memory is 21 points below your baseline.',
+      detail: 'The change of package may be the cause.',
       nextStep: 'Keep to one package next time.',
     });
   });

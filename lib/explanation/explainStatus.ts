@@ -26,7 +26,7 @@ export interface StatusExplanation {
   /** Set for `attention` only. Show it with the full and with the short form. */
   urgentAdvice: string | null;
   /** The form for a small card. */
-  short: { reason: string; nextStep: string };
+  short: { headline: string; detail: string | null; nextStep: string };
 }
 
 interface Reasoning extends Pick<StatusExplanation, 'reason' | 'details'> {
@@ -56,7 +56,8 @@ export function explainStatus(comparison: SessionComparison): StatusExplanation 
     nextStep: EXPLANATION_TEXT.nextSteps[nextStepKey],
     urgentAdvice: status === 'attention' ? EXPLANATION_TEXT.urgentAdvice : null,
     short: {
-      reason: shortDetail === undefined ? headline : `${headline} ${shortDetail}`,
+      headline,
+      detail: shortDetail ?? null,
       nextStep: EXPLANATION_TEXT.shortNextSteps[nextStepKey],
     },
   };
@@ -70,7 +71,7 @@ function explainMissingBaseline(sessionCount: number): StatusExplanation {
     remarks: [],
     nextStep: EXPLANATION_TEXT.nextSteps.noBaseline,
     urgentAdvice: null,
-    short: { reason: progress, nextStep: EXPLANATION_TEXT.shortNextSteps.noBaseline },
+    short: { headline: progress, detail: null, nextStep: EXPLANATION_TEXT.shortNextSteps.noBaseline },
   };
 }
 

@@ -24,6 +24,7 @@ export function renderFindings(latest: SessionComparison | null, summary: Sustai
 
 function renderLatestResult(comparison: SessionComparison): Markup {
   const { session } = comparison;
+  const { headline, detail } = explainStatus(comparison).short;
   const baseline = computeBaseline(comparison.baselineSessions);
 
   return html`<h2>${DOCUMENT_TEXT.latestResult(formatShortDate(session.completedAt))}</h2>
@@ -34,7 +35,7 @@ function renderLatestResult(comparison: SessionComparison): Markup {
       >
       <strong class="status">${STATUS_LABELS[session.status]}</strong>
     </div>
-    <p class="caption">${explainStatus(comparison).short.reason}</p>`;
+    <p class="caption">${headline} ${detail}</p>`;
 }
 
 function renderSustainedChange(summary: SustainedChangeSummary): Markup {

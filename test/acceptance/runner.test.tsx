@@ -174,6 +174,19 @@ it('does not let a double tap on the last trial dismiss the next card', async ()
   expect(screen.getByRole('heading', { name: 'Delayed Word Recall' })).toBeOnTheScreen();
 });
 
+it('does not let a double tap on the last test dismiss Results', async () => {
+  await resumeAt('word_recall_delayed');
+  await enterScoredRound('word_recall_delayed');
+  await pressButton('Done');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+  await advanceTime(100);
+  fireEvent.press(screen.getByRole('button', { name: 'Back to Home' }));
+  await waitForInput();
+
+  expect(screen.getByRole('heading', { name: 'Results' })).toBeOnTheScreen();
+});
+
 it('shows only the controls of the test', async () => {
   await resumeAt('trail_making_b');
 

@@ -31,7 +31,7 @@ test('reaction time', async ({ page, openScenario, capture }) => {
 
   await startPausedRound(page, 'Start the test');
   await page.clock.runFor(400);
-  await pressButton(page, 'Tap here');
+  await pressButton(page, 'Tap area');
   await capture('reaction-false-start');
   await advanceUntilImage(page, 'Circle');
   await capture('reaction-circle');

@@ -101,13 +101,16 @@ function LatestScore({ comparison, nowEpochMs, onPress }: LatestScoreProps) {
         <RadarGlyph scores={session.domainScores} />
       </Touchable>
       <View accessible style={styles.explanation}>
-        <AppText color="onBrand">{`${short.reason} ${short.nextStep}`}</AppText>
-        {urgentAdvice !== null && (
-          <AppText variant="caption" color="onBrand">
-            {urgentAdvice}
-          </AppText>
-        )}
         <AppText variant="bodyBold" color="onBrand">
+          {short.headline}
+        </AppText>
+        <AppText variant="caption" color="onBrand">
+          {[short.detail, short.nextStep, urgentAdvice].filter(Boolean).join(' ')}
+        </AppText>
+      </View>
+      <View style={styles.caption}>
+        <Icon name="clock" size={15} color="onBrand" />
+        <AppText color="onBrand" style={styles.captionText}>
           {HOME_TEXT.lastTest(formatDaysAgo(session.completedAt, nowEpochMs))}
         </AppText>
       </View>
@@ -119,7 +122,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: 22, borderRadius: RADII.dialog },
   summary: { flexDirection: 'row', alignItems: 'center' },
   emptyTitle: { flex: 1, paddingRight: SPACING.lg },
-  explanation: { gap: 6 },
+  explanation: { gap: 2 },
   score: { flex: 1, gap: 2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   captionText: { flexShrink: 1 },

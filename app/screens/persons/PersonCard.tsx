@@ -91,10 +91,10 @@ export function PersonCard({ summary, isActive, onSelect, onEdit, onDelete }: Pe
   );
 }
 
-/** The reason for the status. Attention also carries its next step and the urgent advice. */
+/** The reason for the status. Attention also carries its raw result and its next step. */
 function describeStatus(comparison: SessionComparison): string {
-  const { short, urgentAdvice } = explainStatus(comparison);
-  return urgentAdvice === null ? short.reason : `${short.reason} ${short.nextStep} ${urgentAdvice}`;
+  const { headline, detail, nextStep } = explainStatus(comparison).short;
+  return comparison.session.status === 'attention' ? [headline, detail, nextStep].filter(Boolean).join(' ') : headline;
 }
 
 interface CardActionProps {

@@ -25,16 +25,16 @@ export function CompletedResults({ comparison, isContextEditable, onScrollTo, on
   return (
     <>
       <SummaryCard comparison={comparison} baselineScores={baselineScores} />
-      {isContextEditable ? (
-        <ContextEditor session={session} onScrollTo={onScrollTo} />
-      ) : (
-        <SavedContext context={session} />
-      )}
       <SectionIntro
         title={RESULTS_TEXT.domainsTitle}
         caption={baselineScores ? RESULTS_TEXT.domainsCaptionWithBaseline : RESULTS_TEXT.domainsCaption}
       />
       <DomainScoreList scores={session.domainScores} baselineScores={baselineScores} />
+      {isContextEditable ? (
+        <ContextEditor session={session} onScrollTo={onScrollTo} />
+      ) : (
+        <SavedContext context={session} />
+      )}
       <SectionIntro title={RESULTS_TEXT.testsTitle} caption={RESULTS_TEXT.testsCaption} />
       <TestResultList results={session.results} recallMode={session.recallMode} onOpenTest={onOpenTest} />
     </>

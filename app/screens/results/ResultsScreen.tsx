@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DisclaimerFooter } from '@/components/DisclaimerFooter';
+import { InputGuard } from '@/components/InputGuard';
 import { MessageState } from '@/components/MessageState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -25,7 +26,12 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
 
   // popTo returns to History if it is in the stack, and otherwise replaces this screen with it.
   const openHistory = () => navigation.popTo('History');
-  const homeButton = <Button label={RESULTS_TEXT.openHome} icon="house" onPress={() => navigation.popToTop()} />;
+  // The button is where the last exercise had its confirm key, so a double tap there must not reach it.
+  const homeButton = (
+    <InputGuard resetKey={sessionId}>
+      <Button label={RESULTS_TEXT.openHome} icon="house" onPress={() => navigation.popToTop()} />
+    </InputGuard>
+  );
 
   return (
     <Screen title={RESULTS_TEXT.title} subtitle={displayName}>

@@ -29,7 +29,7 @@ export function StatusReason({ explanation }: { explanation: StatusExplanation }
         </AppText>
         <AppText>{nextStep}</AppText>
         {urgentAdvice !== null && (
-          <AppText variant="bodyBold" style={styles.urgentAdvice}>
+          <AppText variant="captionBold" style={styles.urgentAdvice}>
             {urgentAdvice}
           </AppText>
         )}

@@ -6,7 +6,7 @@ const RESPONSE_DELAY_MS = 200;
 
 /** Taps the response area after each image named `targetName` appears, until the round ends. */
 export async function respondToTargets(page: Page, targetName: string): Promise<void> {
-  const pad = page.getByRole('button', { name: 'Tap here' });
+  const pad = page.getByRole('button', { name: 'Tap area' });
   const target = page.getByRole('img', { name: targetName, exact: true });
   await pad.waitFor();
 

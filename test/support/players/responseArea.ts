@@ -15,13 +15,13 @@ export async function advanceUntilVisible(label: string | RegExp): Promise<void>
 
 /** Delivers a touch-down that was made at `timestamp`. */
 export function touchResponseArea(timestamp = performance.now()): void {
-  fireEvent(screen.getByLabelText('Tap here'), 'responderStart', { nativeEvent: { timestamp } });
+  fireEvent(screen.getByLabelText('Tap area'), 'responderStart', { nativeEvent: { timestamp } });
 }
 
 /** Touches the response area about `latencyMs` after each `targetLabel` appears, until the round ends. */
 export async function respondToTargets(targetLabel: string, latencyMs: number): Promise<void> {
-  await advanceUntilVisible('Tap here');
-  while (screen.queryByLabelText('Tap here') !== null) {
+  await advanceUntilVisible('Tap area');
+  while (screen.queryByLabelText('Tap area') !== null) {
     const isTargetVisible = screen.queryByLabelText(targetLabel) !== null;
     await advanceTime(isTargetVisible ? latencyMs : POLL_INTERVAL_MS);
     if (isTargetVisible) touchResponseArea();
