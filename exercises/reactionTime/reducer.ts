@@ -2,7 +2,7 @@ import type { PhaseAction, TouchAction } from '@/exercises/timing/actions';
 
 import type { ReactionStimuli } from './stimuli';
 
-export const RESPONSE_TIMEOUT_MS = 3000;
+const RESPONSE_TIMEOUT_MS = 3000;
 const MIN_REACTION_MS = 100;
 const MAX_REPEAT_COUNT = 5;
 /** Touches are ignored between trials, so a double tap is not a false start. The longer intervals show a message. */

@@ -11,8 +11,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { WordExposure } from './scoring';
 import { RECALL_TEXT } from './text';
 
-export const STUDY_LEAD_IN_MS = 1200;
-export const WORD_EXPOSURE_MS = 2000;
+const STUDY_LEAD_IN_MS = 1200;
+const WORD_EXPOSURE_MS = 2000;
 const LEAD_IN_INDEX = -1;
 
 interface StudyViewProps {

@@ -8,7 +8,7 @@ import { isAtLeast, isAtMost } from './tolerance';
 
 export const PREVIOUS_SESSION_COUNT = 2;
 export const COMPOSITE_CHANGE_THRESHOLD = 8;
-export const DOMAIN_DROP_THRESHOLD = 15;
+const DOMAIN_DROP_THRESHOLD = 15;
 
 /** A `SessionComparison` from the repository satisfies this type. */
 export interface StatusInput {

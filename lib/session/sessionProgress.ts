@@ -5,7 +5,7 @@ import type { TestKey, TestScore } from '@/types/records';
 
 import type { RunnerOptions } from './runnerTypes';
 
-export const REVIEW_THRESHOLD_MS = 30 * 60_000;
+const REVIEW_THRESHOLD_MS = 30 * 60_000;
 
 /** A step's writes. Running it again after a failure repeats only idempotent writes. */
 export type RetryableWrite = () => Promise<void>;

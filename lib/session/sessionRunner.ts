@@ -8,7 +8,7 @@ import type { LifecycleState } from '@/types/services';
 import type { RunnerOptions, RunnerOverlay, RunnerState } from './runnerTypes';
 import { createSessionProgress, type RetryableWrite } from './sessionProgress';
 
-export const BACKGROUND_LIMIT_MS = 2 * 60_000;
+const BACKGROUND_LIMIT_MS = 2 * 60_000;
 
 export type SessionRunner = ReturnType<typeof createSessionRunner>;
 
