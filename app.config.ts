@@ -39,6 +39,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order of registration, so this must precede expo-notifications, which adds the entitlement.
     './plugins/withoutPushEntitlement',
     './plugins/withDatabaseBackupExclusion',
+    './plugins/withFixedLayout',
     ['./plugins/withMinimalPermissions', { allowsInternet: isDevelopmentBuild }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: PRIMARY }],
     [

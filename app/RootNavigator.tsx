@@ -44,7 +44,8 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* iOS 26 would otherwise go back on any drag to the right, including one on a chart or a slider. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {!hasAcceptedDisclaimer && <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />}
         {hasAcceptedDisclaimer && !hasPerson && (
           <Stack.Screen name="CreateFirstPerson" component={CreateFirstPersonScreen} />

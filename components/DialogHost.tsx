@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -21,12 +21,21 @@ export function DialogHost() {
   const dialog = useStore(useDialogStore(), (state) => state.dialog);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The confirmation field and the buttons are at the dialog's end, which the keyboard would cover on a small phone.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
+
   if (dialog === null) return null;
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => dialog.close(null)}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <ScrollView
+          ref={scrollRef}
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
           contentContainerStyle={styles.scrollContent}
           keyboardShouldPersistTaps="handled"

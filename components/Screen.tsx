@@ -13,8 +13,6 @@ interface ScreenProps {
   title: string;
   /** Usually the name of the person whose records the screen shows. */
   subtitle?: string;
-  /** Replaces the default `navigation.goBack()`. */
-  onBack?(): void;
   /** An `IconButton` at the end of the header. */
   headerAction?: ReactNode;
   /** A `ScreenBody`, a `QueryView` or a list. */
@@ -22,13 +20,13 @@ interface ScreenProps {
 }
 
 /** A stack screen with a header and a back button. */
-export function Screen({ title, subtitle, onBack, headerAction, children }: ScreenProps) {
+export function Screen({ title, subtitle, headerAction, children }: ScreenProps) {
   const navigation = useNavigation();
 
   return (
     <ScreenFrame>
       <View style={styles.header}>
-        <IconButton icon="chevron-left" label={COMMON_TEXT.back} onPress={onBack ?? (() => navigation.goBack())} />
+        <IconButton icon="chevron-left" label={COMMON_TEXT.back} onPress={() => navigation.goBack()} />
         <View style={styles.titles}>
           <AppText role="heading" variant="heading">
             {title}

@@ -109,5 +109,7 @@ export const SIZES = {
   cardPadding: 18,
   contentMaxWidth: 560,
 } as const;
+/** The space around an exercise's view. */
+export const EXERCISE_INSETS = { top: 6, bottom: SPACING.md, horizontal: SPACING.lg } as const;
 export const PRESSED_OPACITY = 0.7;
 export const FADE_DURATION_MS = 220;

@@ -32,6 +32,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     hideSplashScreen() {},
     keepScreenAwake: () => () => {},
     playTapHaptic() {},
+    setNativeAppearance() {},
   };
   if (scenarioName === null) return services;
 

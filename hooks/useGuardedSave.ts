@@ -8,11 +8,15 @@ import type { Repository } from '@/types/repository';
 import { useDialog } from './useDialog';
 import { useRepositoryMutation } from './useRepositoryMutation';
 
+/** Android's back button and iOS's back swipe. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /**
  * Asks before the screen is removed while `hasUnsavedInput`. Returns the function that saves the form: it runs `write`
  * and then `onSaved`, which may navigate without the question. After one successful write it does nothing.
+ * While `onStepBack` is set, the system's back action calls it and the screen stays.
  */
-export function useGuardedSave(hasUnsavedInput: boolean) {
+export function useGuardedSave(hasUnsavedInput: boolean, onStepBack?: () => void) {
   const navigation = useNavigation();
   const showDialog = useDialog();
   const runMutation = useRepositoryMutation();
@@ -31,8 +35,9 @@ export function useGuardedSave(hasUnsavedInput: boolean) {
     return choice === 'discard';
   }
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(hasUnsavedInput || onStepBack !== undefined, async ({ data: { action } }) => {
+    if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) return onStepBack();
+    if (isSavedRef.current || !hasUnsavedInput || (await confirmDiscard())) navigation.dispatch(action);
   });
 
   return async function saveForm(write: (repository: Repository) => Promise<unknown>, onSaved?: () => void) {

@@ -25,10 +25,11 @@ export function useScreeningForm(personId: string, onSaved: (screeningId: string
     parseScreeningForm,
   );
   const [respondent, answers] = useWatch({ control, name: ['respondent', 'answers'] });
-  const saveForm = useGuardedSave(answers.some((answer) => answer !== null));
   const [questionIndex, setQuestionIndex] = useState(INTRODUCTION_INDEX);
   const isIntroduction = questionIndex === INTRODUCTION_INDEX;
   const isLastQuestion = questionIndex === SCREENING_QUESTIONS.length - 1;
+  const hasAnswers = answers.some((answer) => answer !== null);
+  const saveForm = useGuardedSave(hasAnswers, isIntroduction ? undefined : () => setQuestionIndex(questionIndex - 1));
 
   function saveScreening(details: ScreeningDetails) {
     const screening = { ...details, id: createId(), personId, takenAt: toIsoDateTime(clock.getEpochMs()) };
@@ -51,6 +52,5 @@ export function useScreeningForm(personId: string, onSaved: (screeningId: string
     question:
       isIntroduction || respondent === null ? null : { index: questionIndex, respondent, isLast: isLastQuestion },
     goForward,
-    goBack: () => setQuestionIndex(questionIndex - 1),
   };
 }

@@ -26,13 +26,14 @@ export function getLocalTime(epochMs: number, timeZone?: string): LocalTime {
   }).format(epochMs);
   // `formatToParts` differs between Hermes' platforms; the order of the numbers in en-US does not.
   const [month, dayOfMonth, year, hour, minute] = formatted.split(/\D+/).map(Number);
+  // iOS can apply the user's 12-hour setting despite `hour12`, and some engines write the hour after midnight as 24.
+  const hourOfDay = /[AP]M/i.test(formatted) ? (hour % 12) + (/PM/i.test(formatted) ? 12 : 0) : hour % 24;
   return {
     year,
     monthIndex: month - 1,
     dayOfMonth,
     weekdayIndex: (new Date(Date.UTC(year, month - 1, dayOfMonth)).getUTCDay() + 6) % 7,
-    // With `hour12: false`, some engines write the hour after midnight as 24.
-    minuteOfDay: (hour % 24) * 60 + minute,
+    minuteOfDay: hourOfDay * 60 + minute,
   };
 }
 

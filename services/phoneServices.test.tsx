@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { Appearance, AppState, Platform, type AppStateStatus } from 'react-native';
 
 import { ThemeProvider } from '@/contexts/ThemeContext';
 
@@ -41,6 +41,17 @@ it('holds the splash screen until it is hidden', () => {
   services.hideSplashScreen();
 
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('applies the appearance %s as the colour scheme %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createPhoneServices().setNativeAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 it('plays a light impact for a tap', () => {

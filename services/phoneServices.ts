@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createStorageService } from '@/lib/db/storageService';
 import type { Services } from '@/types/services';
@@ -37,6 +37,8 @@ export function createPhoneServices(): Services {
     hideSplashScreen,
     keepScreenAwake,
     playTapHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   };
 }
 

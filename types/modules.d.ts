@@ -1,4 +1,5 @@
 // react-native-progress declares types for its root module only.
 declare module 'react-native-progress/Bar' {
-  export { Bar as default } from 'react-native-progress';
+  const Bar: typeof import('react-native-progress').Bar;
+  export default Bar;
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { NotificationService } from './notifications';
+import type { Appearance } from './records';
 import type { StorageService } from './storage';
 
 export interface Clock {
@@ -70,4 +71,6 @@ export interface Services {
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
   playTapHaptic(): void;
+  /** Applies the appearance to the system's own views, such as pickers and scroll indicators. */
+  setNativeAppearance(appearance: Appearance): void;
 }

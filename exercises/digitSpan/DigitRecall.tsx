@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { InputGuard } from '@/components/InputGuard';
 import { SPACING } from '@/constants/theme';
 import { useStopwatch } from '@/exercises/timing/useStopwatch';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Hand } from '@/types/records';
 
 import { DigitKeypad } from './DigitKeypad';
@@ -26,11 +27,12 @@ export function DigitRecall(props: DigitRecallProps) {
   const { length, response, dominantHand, isPaused, onEnter, onDelete, onConfirm } = props;
   const getElapsedMs = useStopwatch(!isPaused);
   const isEmpty = response.length === 0;
+  useAnnouncement(isPaused ? null : DIGIT_SPAN_TEXT.recallPrompt);
 
   return (
     <InputGuard resetKey={length} style={styles.container}>
       <Card style={styles.card}>
-        <View aria-live="polite">
+        <View>
           <AppText variant="heading" role="heading" isCentered isFixedSize>
             {DIGIT_SPAN_TEXT.recallPrompt}
           </AppText>

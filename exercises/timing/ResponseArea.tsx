@@ -11,6 +11,7 @@ import type { Hand } from '@/types/records';
 
 import { createActivationProps } from './activation';
 import { RESPONSE_AREA_TEXT } from './text';
+import { TouchSurface } from './TouchSurface';
 
 export const STIMULUS_SIZE = 168;
 const PAD_HEIGHT = 96;
@@ -44,42 +45,42 @@ export function ResponseArea(props: ResponseAreaProps) {
   }
 
   return (
-    <Card
-      style={styles.card}
-      onStartShouldSetResponder={() => true}
+    <TouchSurface
       onResponderStart={handleResponderStart}
       onResponderEnd={() => setIsPressed(false)}
       onResponderTerminate={() => setIsPressed(false)}
     >
-      <AppText variant="action" color="textSecondary" isCentered isFixedSize style={styles.prompt}>
-        {prompt}
-      </AppText>
-      <View style={styles.stage}>{children}</View>
-      <View style={dominantHand === 'right' ? styles.rightHandedFooter : styles.leftHandedFooter}>
-        <View accessible style={styles.progress}>
-          <AppText variant="caption" color="textSecondary" isFixedSize>
-            {trialName}
-          </AppText>
-          <AppText variant="heading" isFixedSize>
-            {RESPONSE_AREA_TEXT.formatProgress(trialNumber, trialCount)}
-          </AppText>
+      <Card style={styles.card}>
+        <AppText variant="action" color="textSecondary" isCentered isFixedSize style={styles.prompt}>
+          {prompt}
+        </AppText>
+        <View style={styles.stage}>{children}</View>
+        <View style={dominantHand === 'right' ? styles.rightHandedFooter : styles.leftHandedFooter}>
+          <View accessible style={styles.progress}>
+            <AppText variant="caption" color="textSecondary" isFixedSize>
+              {trialName}
+            </AppText>
+            <AppText variant="heading" isFixedSize>
+              {RESPONSE_AREA_TEXT.formatProgress(trialNumber, trialCount)}
+            </AppText>
+          </View>
+          <View
+            {...createActivationProps(RESPONSE_AREA_TEXT.pad, () => onTouch(clock.getUptimeMs()))}
+            style={[styles.pad, { backgroundColor: isPressed ? colors.primary : colors.primaryTint }]}
+          >
+            <Icon name="hand-pointer" size={24} color={padContentColor} />
+            <AppText variant="action" color={padContentColor} isFixedSize>
+              {RESPONSE_AREA_TEXT.pad}
+            </AppText>
+          </View>
         </View>
-        <View
-          {...createActivationProps(RESPONSE_AREA_TEXT.pad, () => onTouch(clock.getUptimeMs()))}
-          style={[styles.pad, { backgroundColor: isPressed ? colors.primary : colors.primaryTint }]}
-        >
-          <Icon name="hand-pointer" size={24} color={padContentColor} />
-          <AppText variant="action" color={padContentColor} isFixedSize>
-            {RESPONSE_AREA_TEXT.pad}
-          </AppText>
-        </View>
-      </View>
-    </Card>
+      </Card>
+    </TouchSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: SPACING.md, userSelect: 'none' },
+  card: { flex: 1, padding: SPACING.md },
   prompt: { marginTop: SPACING.sm },
   // The stimulus unmounts during the touch, so it must not be the touch's target.
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },

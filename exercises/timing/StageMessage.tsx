@@ -2,11 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** Text in the place of a stimulus. */
 export function StageMessage({ title, message }: { title: string; message?: string }) {
+  useAnnouncement(message === undefined ? title : `${title}. ${message}`);
+
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View style={styles.container}>
       <AppText variant="title" isCentered isFixedSize>
         {title}
       </AppText>

@@ -26,7 +26,7 @@ export type NodeStatus = keyof typeof NODE_COLORS;
 interface TrailNodeViewProps {
   node: TrailNode;
   status: NodeStatus;
-  /** For screen readers. Touches go to the board. */
+  /** For screen readers. Touches go to the surrounding `TouchSurface`. */
   onActivate(): void;
 }
 

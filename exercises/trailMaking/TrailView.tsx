@@ -6,8 +6,10 @@ import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/theme';
 import type { ExerciseViewProps } from '@/exercises/defineExercise';
 import { StageMessage } from '@/exercises/timing/StageMessage';
+import { TouchSurface } from '@/exercises/timing/TouchSurface';
 import { usePausableTimeout } from '@/exercises/timing/usePausableTimeout';
 import { useStopwatch } from '@/exercises/timing/useStopwatch';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { Size } from './geometry';
 import { getTrailHint } from './hint';
@@ -16,8 +18,8 @@ import { createTrailState, createTrailTrial, reduceTrail, type TrailTrial } from
 import { createTrailNodes, TIMEOUTS_MS, type TrailStimuli } from './stimuli';
 import { TRAIL_TEXT } from './text';
 import { TrailBoard } from './TrailBoard';
+import { BOARD_PADDING, useTrailTouches } from './useTrailTouches';
 
-const BOARD_PADDING = SPACING.sm;
 /** How long the board stays on screen after the trail ends. */
 const CLOSING_DELAYS_MS = { completed: 500, timedOut: 2000 };
 
@@ -40,6 +42,14 @@ export function TrailView({ stimuli, context, isPaused, onComplete }: ExerciseVi
     onTimeout: () => onComplete([createTrailTrial(state, nodes)]),
   });
 
+  const hint = getTrailHint(state, context.round);
+  useAnnouncement(isPaused ? null : hint);
+
+  function tapNode(nodeIndex: number, timestampMs: number) {
+    dispatch({ type: 'node_tapped', nodeIndex, elapsedMs: getElapsedMs(timestampMs) });
+  }
+  const responderProps = useTrailTouches({ nodes, onNodeTap: tapNode, onDrag: () => dispatch({ type: 'dragged' }) });
+
   function handleLayout(event: LayoutChangeEvent) {
     const { width, height } = event.nativeEvent.layout;
     // The board has this minimum size, but measures 0 × 0 while its screen is detached.
@@ -51,34 +61,34 @@ export function TrailView({ stimuli, context, isPaused, onComplete }: ExerciseVi
   }
 
   return (
-    <View style={styles.container}>
-      <Card style={styles.card}>
-        {phase === 'timed_out' ? (
-          <StageMessage {...TRAIL_TEXT.timeoutNotice} />
-        ) : (
-          <TrailBoard
-            nodes={nodes}
-            visitedCount={visitedCount}
-            wrongNodeIndex={mistake?.type === 'wrong_node' ? mistake.nodeIndex : null}
-            onLayout={handleLayout}
-            onNodeTap={(nodeIndex, timestampMs) =>
-              dispatch({ type: 'node_tapped', nodeIndex, elapsedMs: getElapsedMs(timestampMs) })
-            }
-            onDrag={() => dispatch({ type: 'dragged' })}
-          />
-        )}
-      </Card>
-      <View aria-live="polite" style={styles.hint}>
-        <AppText variant="bodyBold" color={mistake ? 'warning' : 'textSecondary'} isCentered isFixedSize>
-          {getTrailHint(state, context.round)}
-        </AppText>
+    <TouchSurface {...responderProps}>
+      <View style={styles.container}>
+        <Card style={styles.card}>
+          {phase === 'timed_out' ? (
+            <StageMessage {...TRAIL_TEXT.timeoutNotice} />
+          ) : (
+            <TrailBoard
+              nodes={nodes}
+              visitedCount={visitedCount}
+              wrongNodeIndex={mistake?.type === 'wrong_node' ? mistake.nodeIndex : null}
+              onLayout={handleLayout}
+              onNodeTap={tapNode}
+            />
+          )}
+        </Card>
+        <View style={styles.hint}>
+          <AppText variant="bodyBold" color={mistake ? 'warning' : 'textSecondary'} isCentered isFixedSize>
+            {hint}
+          </AppText>
+        </View>
       </View>
-    </View>
+    </TouchSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: SPACING.sm },
+  // Leaves the surface as the target of every touch, so that locationX and locationY are relative to it.
+  container: { flex: 1, gap: SPACING.sm, pointerEvents: 'none' },
   card: { flex: 1, justifyContent: 'center', padding: BOARD_PADDING },
   hint: { height: 24 },
 });

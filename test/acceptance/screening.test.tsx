@@ -26,7 +26,7 @@ async function giveAnswers(answers: string[]) {
 }
 
 describe('Screening', () => {
-  it('flags 3 "yes" answers, advises a doctor and appears in History', async () => {
+  it('acceptance check 7: flags 3 "yes" answers, advises a doctor and appears in History', async () => {
     await beginScreening();
 
     await giveAnswers(THREE_YES);

@@ -59,6 +59,7 @@ export function createFakeServices(storage: StorageService) {
     hideSplashScreen: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     playTapHaptic: jest.fn(),
+    setNativeAppearance: jest.fn(),
   } satisfies Services;
 
   return {

@@ -61,6 +61,16 @@ describe('the default build', () => {
     expect(readOutputFile(MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });
 
+  it('does not mirror the Android layout for right-to-left languages', () => {
+    expect(readOutputFile(MANIFEST_PATH)).toContain('android:supportsRtl="false"');
+  });
+
+  it('keeps the portrait lock on large Android screens', () => {
+    expect(readOutputFile(MANIFEST_PATH)).toMatch(
+      /PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY" android:value="true"/,
+    );
+  });
+
   it('has no iOS entitlement', () => {
     expect(readOutputFile('ios/Fivefold/Fivefold.entitlements')).not.toContain('<key>');
   });

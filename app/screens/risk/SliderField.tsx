@@ -37,8 +37,9 @@ export function SliderField({ control, name, label, hint, unit, range }: SliderF
         </AppText>
         <Stepper label={label} value={value} {...range} onChange={onChange}>
           <Slider
-            aria-label={label}
-            aria-valuetext={valueText}
+            // The slider passes its props straight to the native view, which does not read aria-* props.
+            accessibilityLabel={label}
+            accessibilityValue={{ text: valueText }}
             value={value}
             minimumValue={range.min}
             maximumValue={range.max}

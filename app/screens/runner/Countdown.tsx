@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { RUNNER_TEXT } from '@/constants/text/runner';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const START_COUNT = 3;
 const TICK_MS = 700;
@@ -12,6 +13,7 @@ const TICK_MS = 700;
 export function Countdown({ onComplete }: { onComplete(): void }) {
   const { colors } = useTheme();
   const [count, setCount] = useState(START_COUNT);
+  useAnnouncement(String(count));
 
   useEffect(() => {
     const tickTimer = setInterval(() => setCount((value) => Math.max(1, value - 1)), TICK_MS);
@@ -23,7 +25,7 @@ export function Countdown({ onComplete }: { onComplete(): void }) {
   }, [onComplete]);
 
   return (
-    <View accessible aria-live="assertive" style={styles.countdown}>
+    <View accessible style={styles.countdown}>
       <View style={[styles.circle, { backgroundColor: colors.primaryTint, borderColor: colors.primary }]}>
         <AppText variant="score" color="primary" isFixedSize>
           {count}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { EXERCISE_INSETS } from '@/constants/theme';
 
 /** The padded, non-scrolling area that an exercise's view fills. */
 export function ExerciseArea({ children }: { children: ReactNode }) {
@@ -9,5 +9,10 @@ export function ExerciseArea({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, paddingHorizontal: SPACING.lg, paddingTop: 6, paddingBottom: SPACING.md },
+  area: {
+    flex: 1,
+    paddingHorizontal: EXERCISE_INSETS.horizontal,
+    paddingTop: EXERCISE_INSETS.top,
+    paddingBottom: EXERCISE_INSETS.bottom,
+  },
 });

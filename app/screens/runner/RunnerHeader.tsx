@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 import { RUNNER_TEXT } from '@/constants/text/runner';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Hand } from '@/types/records';
 
 interface RunnerHeaderProps {
@@ -20,14 +21,16 @@ interface RunnerHeaderProps {
 /** Its text has a fixed size, so the exercise area below is the same at every text size. */
 export function RunnerHeader(props: RunnerHeaderProps) {
   const { testIndex, testCount, isPractice, isPaused, dominantHand, onQuit, onPause } = props;
+  const progressText = RUNNER_TEXT.progress(testIndex + 1, testCount);
+  useAnnouncement(progressText);
 
   return (
     <View style={styles.header}>
       <View style={[styles.controls, dominantHand === 'left' && styles.mirrored]}>
         <Button label={RUNNER_TEXT.quit} variant="outline" isFixedSize onPress={onQuit} style={styles.button} />
-        <View accessible aria-live="polite">
+        <View accessible>
           <AppText variant="bodyBold" isFixedSize isCentered>
-            {RUNNER_TEXT.progress(testIndex + 1, testCount)}
+            {progressText}
           </AppText>
           {isPractice && (
             <AppText variant="captionBold" color="primary" isFixedSize isCentered>

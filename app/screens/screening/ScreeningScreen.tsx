@@ -17,7 +17,7 @@ import { ScreeningQuestionView } from './ScreeningQuestionView';
 export function ScreeningScreen({ navigation }: ScreenProps<'Screening'>) {
   const person = useFormPerson();
   const displayName = useDisplayName(person);
-  const { control, question, goForward, goBack } = useScreeningForm(person.id, (screeningId) =>
+  const { control, question, goForward } = useScreeningForm(person.id, (screeningId) =>
     navigation.replace('ScreeningResult', { screeningId }),
   );
 
@@ -32,12 +32,12 @@ export function ScreeningScreen({ navigation }: ScreenProps<'Screening'>) {
   }
 
   const closeButton = (
-    <IconButton icon="xmark" label={SCREENING_TEXT.close} isOutlined onPress={() => navigation.goBack()} />
+    <IconButton icon="xmark" label={SCREENING_TEXT.close} isOutlined onPress={() => navigation.popToTop()} />
   );
   const position = SCREENING_TEXT.questionNumber(question.index + 1, SCREENING_QUESTIONS.length);
 
   return (
-    <Screen title={position} subtitle={displayName} onBack={goBack} headerAction={closeButton}>
+    <Screen title={position} subtitle={displayName} headerAction={closeButton}>
       <InputGuard resetKey={question.index} style={styles.fill}>
         <ScreeningQuestionView key={question.index} control={control} {...question} onForward={goForward} />
       </InputGuard>

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { TRAIL_LABELS } from '@/test/support/players/trailLabels';
 import type { Round } from '@/types/exercise';
@@ -7,14 +7,17 @@ function getBoard(page: Page) {
   return page.getByRole('group', { name: 'Trail board' });
 }
 
-/** The board takes the touches, so this clicks the board at each node's centre. */
+/** The touch surface takes the touches, so this clicks it at each node's centre. */
 export async function tapTrailNodes(page: Page, labels: readonly string[]): Promise<void> {
+  const surface = page.getByTestId('touch-surface');
+  const getBounds = (locator: Locator) =>
+    locator.evaluate((element): DOMRect => element.getBoundingClientRect().toJSON());
   for (const label of labels) {
-    const position = await page.getByRole('button', { name: label, exact: true }).evaluate((node: HTMLElement) => ({
-      x: node.offsetLeft + node.offsetWidth / 2,
-      y: node.offsetTop + node.offsetHeight / 2,
-    }));
-    await getBoard(page).click({ position });
+    const node = await getBounds(page.getByRole('button', { name: label, exact: true }));
+    const origin = await getBounds(surface);
+    await surface.click({
+      position: { x: node.x + node.width / 2 - origin.x, y: node.y + node.height / 2 - origin.y },
+    });
   }
 }
 

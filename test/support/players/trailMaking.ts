@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { BOARD_ORIGIN } from '@/exercises/trailMaking/useTrailTouches';
 import { advanceTime, waitForInput } from '@/test/support/actions';
 import type { Round } from '@/types/exercise';
 
@@ -16,7 +17,7 @@ export function measureTrailBoard(layout = { width: 320, height: 480 }): void {
 
 export function getNodeCentre(label: string): { locationX: number; locationY: number } {
   const { left, top, width, height } = StyleSheet.flatten(screen.getByLabelText(label).props.style);
-  return { locationX: left + width / 2, locationY: top + height / 2 };
+  return { locationX: BOARD_ORIGIN.x + left + width / 2, locationY: BOARD_ORIGIN.y + top + height / 2 };
 }
 
 export function fireBoardTouch(eventName: 'responderStart' | 'responderMove', touch: object): void {
