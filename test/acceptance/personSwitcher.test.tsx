@@ -37,7 +37,7 @@ async function deletePerson(name: string, typedText = name) {
   await pressButton('Delete person');
 }
 
-describe('deleting a person', () => {
+describe('acceptance check 11: deleting a person', () => {
   it('removes all of their rows from every table, and no other row', async () => {
     const { file, repository, services } = await createSqlDevice();
     const expectedRowCounts = countRowsByTable(file);

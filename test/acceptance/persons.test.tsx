@@ -18,7 +18,7 @@ async function openCreatePerson() {
   return repository;
 }
 
-describe('first launch', () => {
+describe('acceptance check 1: first launch', () => {
   it('keeps Continue disabled until the disclaimer is ticked', async () => {
     await launchFreshInstall();
 

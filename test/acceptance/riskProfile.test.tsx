@@ -32,7 +32,7 @@ async function openUpdateForm() {
 }
 
 describe('Risk Profile', () => {
-  it('scores age 68, 10 years of education, one relative, hypertension and 1 active day as 9 points, High', async () => {
+  it('acceptance check 6: scores age, short education, one relative, hypertension and inactivity as High', async () => {
     await openFirstForm();
 
     await typeText('Years of education', '10');
