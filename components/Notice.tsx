@@ -21,16 +21,18 @@ export function Notice({ title, message, icon, tone = 'primary', children }: Not
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <View accessible aria-live="polite" style={styles.row}>
-        {icon !== undefined && (
-          <View style={styles.icon}>
-            <Icon name={icon} size={18} color={tone} />
-          </View>
-        )}
-        <View style={styles.text}>
-          {title !== undefined && <AppText variant="bodyBold">{title}</AppText>}
-          <AppText color={title === undefined ? 'text' : 'textSecondary'}>{message}</AppText>
+      <View accessible aria-live="polite" style={styles.text}>
+        <View style={styles.row}>
+          {icon !== undefined && (
+            <View style={styles.icon}>
+              <Icon name={icon} size={18} color={tone} />
+            </View>
+          )}
+          <AppText variant={title === undefined ? 'body' : 'bodyBold'} style={styles.firstLine}>
+            {title ?? message}
+          </AppText>
         </View>
+        {title !== undefined && <AppText color="textSecondary">{message}</AppText>}
       </View>
       {children}
     </View>
@@ -39,7 +41,8 @@ export function Notice({ title, message, icon, tone = 'primary', children }: Not
 
 const styles = StyleSheet.create({
   notice: { gap: SPACING.md, padding: SIZES.cardPadding, borderRadius: RADII.card },
-  row: { flexDirection: 'row', gap: 12 },
+  row: { flexDirection: 'row', gap: 10 },
   icon: { paddingTop: 3 },
-  text: { flex: 1, gap: 2 },
+  text: { gap: SPACING.xs },
+  firstLine: { flex: 1 },
 });
