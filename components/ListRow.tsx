@@ -7,14 +7,18 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+export type AccessoryPlacement = 'beside' | 'below';
+
 interface RowContentProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
   /** Usually an `IconTile` or an `Avatar`. */
   leading?: ReactNode;
-  /** A badge or a value. It moves below the text when both do not fit on one line. */
+  /** A badge or a value. */
   accessory?: ReactNode;
+  /** By default, `accessory` moves below the text when both do not fit on one line. */
+  accessoryPlacement?: AccessoryPlacement;
 }
 
 interface ListRowProps extends RowContentProps {
@@ -42,12 +46,12 @@ export function ListRow({ accessoryLabel, onPress, ...content }: ListRowProps) {
   );
 }
 
-export function RowContent({ title, subtitle, titleColor, leading, accessory }: RowContentProps) {
+export function RowContent({ title, subtitle, titleColor, leading, accessory, accessoryPlacement }: RowContentProps) {
   return (
     <>
       {leading}
-      <View style={rowStyles.body}>
-        <View style={rowStyles.text}>
+      <View style={[rowStyles.body, accessoryPlacement && placementStyles[accessoryPlacement]]}>
+        <View style={[rowStyles.text, accessoryPlacement === 'beside' && placementStyles.besideText]}>
           <AppText variant="bodyBold" color={titleColor}>
             {title}
           </AppText>
@@ -62,6 +66,12 @@ export function RowContent({ title, subtitle, titleColor, leading, accessory }: 
     </>
   );
 }
+
+const placementStyles = StyleSheet.create({
+  beside: { flexWrap: 'nowrap' },
+  besideText: { flexBasis: 0 },
+  below: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
+});
 
 export const rowStyles = StyleSheet.create({
   row: {

@@ -9,7 +9,7 @@ import { Notice } from './Notice';
 
 interface SustainedChangeNoticeProps {
   change: SustainedChange;
-  /** Usually an outline `Button` that opens the report. */
+  /** Usually a `ReportButton`. */
   children?: ReactNode;
 }
 

@@ -29,19 +29,25 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
       style={rowStyles.row}
     >
       <RowContent {...content} />
-      <View
-        style={[styles.track, value && styles.trackOn, { backgroundColor: value ? colors.primary : colors.outline }]}
-      >
-        <View style={[styles.thumb, { backgroundColor: colors.surface }]}>
-          {value && <Icon name="check" size={13} color="primary" />}
+      {value ? (
+        <View style={[styles.track, styles.trackOn, { backgroundColor: colors.primary }]}>
+          <View style={[styles.thumbOn, { backgroundColor: colors.surface }]}>
+            <Icon name="check" size={13} color="primary" />
+          </View>
         </View>
-      </View>
+      ) : (
+        <View style={[styles.track, styles.trackOff, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+          <View style={[styles.thumbOff, { backgroundColor: colors.outline }]} />
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 54, padding: 3, borderRadius: 16 },
-  trackOn: { alignItems: 'flex-end' },
-  thumb: { width: 26, height: 26, borderRadius: 13, alignItems: 'center', justifyContent: 'center' },
+  track: { width: 54, height: 32, justifyContent: 'center', borderRadius: 16 },
+  trackOn: { alignItems: 'flex-end', paddingRight: 3 },
+  trackOff: { paddingLeft: 5, borderWidth: 2 },
+  thumbOn: { width: 26, height: 26, borderRadius: 13, alignItems: 'center', justifyContent: 'center' },
+  thumbOff: { width: 18, height: 18, borderRadius: 9 },
 });

@@ -78,6 +78,8 @@ export const DOMAIN_ICONS: Record<Domain, string> = {
   emotions: 'face-smile',
 };
 
+export const ABANDONED_ICON = 'circle-stop';
+
 export const FONTS = { medium: 'Figtree_500Medium', bold: 'Figtree_700Bold', heavy: 'Figtree_800ExtraBold' } as const;
 
 export const TEXT_VARIANTS = {

@@ -59,13 +59,13 @@ export const ABOUT_SECTIONS: Record<Exclude<AboutTopic, 'licences'>, AboutSectio
       icon: 'flag',
       color: 'orientation',
       title: 'The status',
-      body: 'Attention: 8 or more points below the average of your previous two tests, or one area 15 or more below its baseline.\n\nImproving: 8 or more points above that average, with no such drop.\n\nStable: anything in between.',
+      body: 'A test is marked ‘Attention’ if it is 8 or more points below the average of your previous two tests, or if one area is 15 or more below its baseline.\n\nIt is marked ‘Improving’ if it is 8 or more points above that average, with no such drop.\n\nAnything in between is marked ‘Stable’.',
     },
     {
       icon: 'wave-square',
       color: 'memory',
       title: 'A single dip is common',
-      body: 'One wrong Orientation answer is 20 points, which is enough for Attention. That is why each status comes with its reason.',
+      body: 'One wrong Orientation answer is 20 points, which is enough for a test to be marked ‘Attention’. That is why each status comes with its reason.',
     },
     {
       icon: 'arrow-trend-down',

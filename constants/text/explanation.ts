@@ -42,7 +42,7 @@ export const EXPLANATION_TEXT = {
     stable: 'Test again in about a month.',
     improving: 'Practice can lift scores too. Test again in about a month.',
     singleDip: 'A single dip is common. Test again when you are rested, and talk to a doctor if you are worried.',
-    repeatedDip: 'The test before also showed Attention. If this continues or worries you, talk to a doctor.',
+    repeatedDip: 'Your previous test was also marked ‘Attention’. If this continues or worries you, talk to a doctor.',
     packageChange: 'Keep to one package for a fair comparison, and test again in about a month.',
   },
   shortNextSteps: {

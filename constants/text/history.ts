@@ -10,8 +10,8 @@ export const HISTORY_TEXT = {
   scoreCaption: 'Out of 100. Higher is better.',
   baseline: (value: string) => `Baseline ${value}`,
   baselinePending: (count: number) => `${count} more ${count === 1 ? 'test sets' : 'tests set'} your baseline`,
+  sustainedChange: 'A lasting change',
 
-  openReport: 'Report for your doctor',
   latestAndBaseline: 'Latest test and baseline',
   latestTest: 'Latest test',
   exercises: 'Each exercise',
@@ -30,6 +30,7 @@ export const HISTORY_TEXT = {
 export const ENTRY_TEXT = {
   heading: 'Tests and screenings',
   deleteHint: 'Swipe left or tap Edit to delete.',
+  editingHint: 'Tap a bin to delete.',
   edit: 'Edit',
   done: 'Done',
   screening: 'Screening',
@@ -63,6 +64,7 @@ export const DELETION_TEXT = {
 export const TREND_TEXT = {
   previous: 'Previous test',
   next: 'Next test',
+  shortScore: (score: string) => `${score}/100`,
   seeResults: 'See results',
   openResults: (description: string) => `${description}. See results`,
   denseNote: 'The line follows the middle of the dots.',
@@ -79,6 +81,7 @@ export const EXERCISE_HISTORY_TEXT = {
   lowerIsBetter: 'Lower is better',
   higherIsBetter: 'Higher is better',
   startingLevel: (value: string) => `Starting level ${value}`,
+  gridMarker: 'From a grid',
   listHeading: 'Results',
   mixedRecallModes:
     'Typing words from memory is harder than choosing them from a grid, so compare results of the same kind. ' +
@@ -94,7 +97,7 @@ export const EXERCISE_MEASURES: Record<TestKey, string> = {
   go_no_go: 'Signals answered correctly',
   trail_making_a: 'Time to join the numbers',
   trail_making_b: 'Time to join numbers and letters',
-  sequential_planning: 'Moves more than needed',
+  sequential_planning: 'Extra moves used',
   word_recall_immediate: 'Words recalled straight away',
   word_recall_delayed: 'Words recalled at the end',
   digit_span: 'Longest number repeated',

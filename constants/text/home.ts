@@ -26,7 +26,6 @@ export const HOME_TEXT = {
   report: 'Report for your doctor',
   reportSummary: 'A summary to print or share',
 
-  openReport: 'Make a report',
   profileOverdueTitle: 'Time to refresh the risk profile',
   profileOverdueMessage: 'It is at least a year old, and health and habits change.',
   refreshProfile: 'Refresh risk profile',

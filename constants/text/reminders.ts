@@ -50,5 +50,5 @@ export const REMINDERS_TEXT = {
   privacyNote: 'Each person has their own reminders. They show a name, and never a score or health detail.',
   scheduleFailedTitle: 'Reminders could not be updated',
   scheduleFailedMessage:
-    'The phone did not accept the change, so a reminder may not arrive as planned. You can try again under Reminders in Settings.',
+    'The phone did not accept the change, so a reminder may not arrive as planned. Your choices are kept, and Fivefold will try again the next time you open it.',
 };

@@ -10,6 +10,7 @@ export const REPORT_TEXT = {
   tests: 'Scores and charts',
   testsSummary: (testCount: string, latestDate: string) => `${testCount}\nLatest: ${latestDate}`,
   noTestsInPeriod: 'No tests in this period. Choose a longer one to include them.',
+  noTestsIncluded: 'None in this period',
   noTests: 'No tests yet',
   sustainedChange: 'Change over time',
   context: 'Help and notes',
@@ -28,8 +29,7 @@ export const REPORT_TEXT = {
   startTest: 'Start test',
 
   unavailableTitle: 'Sharing is not available',
-  unavailableMessage:
-    'The report was made, but this phone cannot open the share sheet. You can show your doctor History instead.',
+  unavailableMessage: 'This phone cannot share files right now. You can show your doctor the History screen.',
   failedTitle: 'The report could not be shared',
   failedMessage: 'Your results are safe. If this phone’s storage is full, free some space, then try again.',
 };

@@ -9,7 +9,7 @@ export const RUNNER_TEXT = {
   stopReading: 'Stop reading',
   speechUnavailable: 'This phone has no offline English voice. You can add one in its speech settings.',
   startPractice: 'Try a practice round',
-  restartNotice: 'You were away for more than 2 minutes, so this test starts afresh.',
+  restartNotice: 'You were away for more than 2 minutes, so this exercise starts afresh.',
 
   practiceSuccessTitle: 'That’s the idea',
   practiceRetryTitle: 'That was only practice',
@@ -17,10 +17,10 @@ export const RUNNER_TEXT = {
   repeatPractice: 'Practise again',
 
   pausedTitle: 'Paused',
-  pausedMessage: 'Take your time. The tests you have finished are saved.',
+  pausedMessage: 'Take your time. The exercises you have finished are saved.',
   resume: 'Resume',
   finishLater: 'Finish later',
-  finishLaterHint: 'If you finish later, this one test starts from its beginning.',
+  finishLaterHint: 'If you finish later, this exercise starts from its beginning.',
   countdownTitle: 'Get ready',
 
   reviewTitle: 'A second look at your words',

@@ -116,11 +116,10 @@ export const SCREENING_RESULT_TEXT = {
   flaggedOf: (total: number) => `of ${total} answers flagged`,
   taken: (date: string, respondent: string) => `Taken ${date} · ${respondent}`,
   doctorTitle: 'Discuss these results with a doctor',
-  doctorMessage:
-    'Changes like these have many causes, and some can be treated. You can take along the report from the Home screen.',
+  doctorMessage: 'Changes like these have many causes, and some can be treated.',
   noAdviceTitle: 'Repeat this if anything changes',
   noAdviceMessage: (threshold: number) =>
-    `Fivefold advises seeing a doctor from ${threshold} flagged answers, but any change that worries you is reason enough.`,
+    `With ${threshold} or more flagged answers, Fivefold suggests seeing a doctor. Any change that worries you is also reason enough.`,
   flagged: 'Flagged changes',
   sometimes: 'Sometimes, not counted',
   done: 'Done',

@@ -9,6 +9,11 @@ export const SETTINGS_TEXT = {
   remindersMonthly: 'Monthly',
   remindersAnnual: 'Yearly',
   remindersBoth: 'Monthly and yearly',
+  remindersNone: (name: string) => `None set for ${name}`,
+  annualReminderPending: {
+    no_profile: 'The yearly one needs a risk profile.',
+    overdue: 'The yearly one needs a refreshed risk profile.',
+  },
   remindersFailed: 'A reminder is not set',
   seasons: 'Seasons where you live',
   seasonsHint: 'One Orientation question asks for the season.',

@@ -9,7 +9,7 @@ export const SUSTAINED_CHANGE_TEXT = {
     sentence: (period: string, sizes: string) => `${period}, scores fell steadily: ${sizes}.`,
     size: (metric: string, points: string) => `${metric} by about ${points} a year`,
   },
-  periodLength: (monthCount: number) => `Over ${monthCount} months of testing`,
+  periodLength: (monthCount: number) => `In the latest ${monthCount} months of testing`,
   periodDates: (start: string, end: string) => `From ${start} to ${end}`,
   advice: 'This is an observation, not a diagnosis. Sleep, mood, hearing and medicines can all affect scores.',
   noClearChange: 'No clear change',

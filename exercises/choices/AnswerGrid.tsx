@@ -16,6 +16,8 @@ const INITIAL_SIZE = { width: 320, height: 440 };
 export interface GridPicture {
   /** The height to keep for the picture, as a fraction of the grid's width. */
   preferredAspectRatio: number;
+  /** Below this height the picture is omitted, and the options take its space. */
+  minHeight?: number;
   render(availableSize: { width: number; height: number }): ReactNode;
 }
 
@@ -42,6 +44,7 @@ export function AnswerGrid(props: AnswerGridProps) {
     width,
     height,
     preferredPictureHeight,
+    minPictureHeight: picture?.minHeight === undefined ? 0 : picture.minHeight + SPACING.md,
   });
   const tiles = options.map((option) => (
     <OptionTile
@@ -54,11 +57,17 @@ export function AnswerGrid(props: AnswerGridProps) {
       onPress={() => onSelect(option)}
     />
   ));
+  const captionText =
+    caption === undefined ? undefined : (
+      <AppText variant="bodyBold" color="textSecondary" isCentered>
+        {caption}
+      </AppText>
+    );
 
   return (
     <View style={[styles.area, { gap: layout.confirmGap }]} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.content}>
-        {picture !== undefined && (
+        {picture !== undefined && layout.pictureHeight > 0 && (
           <View style={styles.picture}>{picture.render({ width, height: layout.pictureHeight - SPACING.md })}</View>
         )}
         <View style={[styles.grid, { gap: layout.gap }]}>
@@ -74,13 +83,7 @@ export function AnswerGrid(props: AnswerGridProps) {
         </View>
       )}
       <ConfirmRow confirmKey={confirmKey}>
-        {layout.isLastOptionInConfirmRow ? (
-          tiles[tiles.length - 1]
-        ) : (
-          <AppText variant="bodyBold" color="textSecondary" isCentered>
-            {caption}
-          </AppText>
-        )}
+        {layout.isLastOptionInConfirmRow ? tiles[tiles.length - 1] : captionText}
       </ConfirmRow>
     </View>
   );

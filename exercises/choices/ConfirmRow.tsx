@@ -8,18 +8,18 @@ import type { Hand } from '@/types/records';
 export interface ConfirmKey {
   label: string;
   dominantHand: Hand;
-  variant?: 'secondary';
+  variant?: 'primary' | 'secondary';
   isDisabled?: boolean;
   onPress(): void;
 }
 
-/** The confirm key on the dominant side, and `children` in the remaining third. */
+/** The confirm key on the dominant side, and `children` in the remaining third. Without `children`, it fills the row. */
 export function ConfirmRow({ confirmKey, children }: { confirmKey: ConfirmKey; children?: ReactNode }) {
   const { dominantHand, ...buttonProps } = confirmKey;
 
   return (
     <View style={[styles.row, dominantHand === 'left' && styles.mirroredRow]}>
-      <View style={styles.aside}>{children}</View>
+      {children !== undefined && <View style={styles.aside}>{children}</View>}
       <Button {...buttonProps} style={styles.button} />
     </View>
   );

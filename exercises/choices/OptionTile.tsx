@@ -1,14 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { MAX_COMBINED_TEXT_SCALE, RADII, SIZES, SPACING, TEXT_VARIANTS } from '@/constants/theme';
+import { RADII, SIZES, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useCombinedTextScale } from '@/hooks/useCombinedTextScale';
 
 import { computeMaxFontSize, MAX_COLUMN_COUNT, type GridLayout } from './gridLayout';
 
 const CHECK_SIZE = 14;
+const WIDE_TILE_PADDING = 12;
 /** A selected radio is tinted, so that it does not look like the Confirm key below it. */
 const SELECTED_COLORS = {
   radio: { fill: 'primaryTint', content: 'primary' },
@@ -26,14 +28,11 @@ interface OptionTileProps {
 }
 
 export function OptionTile({ role, label, allLabels, layout, isSelected, onPress }: OptionTileProps) {
-  const { colors, textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors } = useTheme();
+  const textScale = useCombinedTextScale();
   const isNarrow = layout.columnCount === MAX_COLUMN_COUNT;
-  const labelWidth = layout.tileWidth - 2 * SPACING.xs - (isNarrow ? 0 : CHECK_SIZE + SPACING.sm);
-  const fontSize = Math.min(
-    TEXT_VARIANTS.action.fontSize * Math.min(textScale * fontScale, MAX_COMBINED_TEXT_SCALE),
-    computeMaxFontSize(allLabels, labelWidth),
-  );
+  const labelWidth = layout.tileWidth - (isNarrow ? 2 * SPACING.xs : 2 * WIDE_TILE_PADDING + CHECK_SIZE + SPACING.sm);
+  const fontSize = Math.min(TEXT_VARIANTS.action.fontSize * textScale, computeMaxFontSize(allLabels, labelWidth));
   const { fill: selectedFill, content: selectedContent } = SELECTED_COLORS[role];
   const fill = isSelected
     ? { backgroundColor: colors[selectedFill], borderColor: colors.primary, borderWidth: 2 }

@@ -21,6 +21,19 @@ describe('computeGridLayout', () => {
     expect(layOutWords(320, 300)).toMatchObject({ isOverflowing: true, tileHeight: 56 });
   });
 
+  it('gives the tiles a height that is too small for the picture', () => {
+    const layout = computeGridLayout({
+      optionCount: 7,
+      minColumnCount: 2,
+      width: 320,
+      height: 440,
+      preferredPictureHeight: 0,
+      minPictureHeight: 86,
+    });
+
+    expect(layout).toMatchObject({ tileHeight: 85, pictureHeight: 0 });
+  });
+
   it('adds columns to keep room for a picture', () => {
     const layout = computeGridLayout({
       optionCount: 6,

@@ -12,6 +12,8 @@ interface GridConstraints {
   height: number;
   /** The grid gains columns until the picture above it has this height. */
   preferredPictureHeight: number;
+  /** If less height than this remains for the picture, the tiles take it. */
+  minPictureHeight?: number;
 }
 
 export interface GridLayout {
@@ -44,7 +46,7 @@ export function computeGridLayout(constraints: GridConstraints): GridLayout {
 }
 
 function layOutColumns(
-  { optionCount, width, height, preferredPictureHeight }: GridConstraints,
+  { optionCount, width, height, preferredPictureHeight, minPictureHeight = 0 }: GridConstraints,
   columnCount: number,
   isLastOptionInConfirmRow: boolean,
 ): GridLayout {
@@ -55,13 +57,14 @@ function layOutColumns(
   const fittedTileHeight = Math.floor((heightWithoutGaps - preferredPictureHeight) / rowCount);
   const tileHeight = clampValue(fittedTileHeight, SIZES.tapTarget, MAX_ROW_HEIGHT);
   const spareHeight = heightWithoutGaps - rowCount * tileHeight;
+  const isPictureOmitted = spareHeight > 0 && spareHeight < minPictureHeight;
   return {
     columnCount,
     gap,
     confirmGap,
     tileWidth: Math.floor((width - (columnCount - 1) * gap) / columnCount),
-    tileHeight,
-    pictureHeight: Math.max(0, spareHeight),
+    tileHeight: isPictureOmitted ? Math.floor(heightWithoutGaps / rowCount) : tileHeight,
+    pictureHeight: isPictureOmitted ? 0 : Math.max(0, spareHeight),
     isLastOptionInConfirmRow,
     isOverflowing: spareHeight < 0,
   };

@@ -8,7 +8,7 @@ import type { ExerciseViewProps } from '@/exercises/defineExercise';
 import { getLocalTime } from '@/lib/localTime';
 
 import { getAcceptedAnswers } from './answers';
-import { QuestionPicture } from './QuestionPicture';
+import { MIN_PICTURE_HEIGHT, QuestionPicture } from './QuestionPicture';
 import { getOptions, type Question, type QuestionKind } from './stimuli';
 import { ORIENTATION_TEXT } from './text';
 
@@ -52,7 +52,11 @@ export function OrientationView(props: ExerciseViewProps<Question[], Orientation
       questionIndex={questionIndex}
       questionCount={questions.length}
       title={ORIENTATION_TEXT.questions[kind]}
-      picture={{ preferredAspectRatio: 0, render: ({ height }) => <QuestionPicture kind={kind} height={height} /> }}
+      picture={{
+        preferredAspectRatio: 0,
+        minHeight: MIN_PICTURE_HEIGHT,
+        render: ({ height }) => <QuestionPicture kind={kind} height={height} />,
+      }}
       options={options}
       selection={selection}
       onSelect={selectOption}

@@ -6,7 +6,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import type { QuestionKind } from './stimuli';
 
-const MIN_HEIGHT = 72;
+export const MIN_PICTURE_HEIGHT = 72;
 const MAX_ICON_SIZE = 88;
 
 /** None of these suggests an answer, as a sun or a leaf would. */
@@ -20,10 +20,8 @@ const QUESTION_ICONS: Record<QuestionKind, string> = {
   day_of_month: 'calendar-days',
 };
 
-/** Decorative, so it is omitted when the options need the room. */
 export function QuestionPicture({ kind, height }: { kind: QuestionKind; height: number }) {
   const { colors } = useTheme();
-  if (height < MIN_HEIGHT) return null;
 
   return (
     <View style={[styles.panel, { height, backgroundColor: colors.orientation + TINT_ALPHA_HEX }]}>

@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/theme';
 import { AnswerGrid } from '@/exercises/choices/AnswerGrid';
 import type { ConfirmKey } from '@/exercises/choices/ConfirmRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import type { RecallAction, RecallState } from './reducer';
 import { RECALL_TEXT } from './text';
@@ -19,11 +20,17 @@ interface GridResponseProps {
 export function GridResponse({ options, state, dispatch, confirmKey }: GridResponseProps) {
   const warning = state.notice === 'selection_limit' ? RECALL_TEXT.selectionLimit : null;
   useAnnouncement(warning);
+  const selectedCount = state.responses.length;
+  // On a compact screen a word may take the caption's place beside Done, so the status line also has the count.
+  const status =
+    useIsCompact() && selectedCount > 0
+      ? RECALL_TEXT.formatSelectionCount(selectedCount, state.targetCount)
+      : RECALL_TEXT.formatSelectionPrompt(state.targetCount);
 
   return (
     <>
       <AppText color={warning === null ? 'textSecondary' : 'warning'} style={styles.status}>
-        {warning ?? RECALL_TEXT.formatSelectionCount(state.responses.length, state.targetCount)}
+        {warning ?? status}
       </AppText>
       <AnswerGrid
         role="checkbox"
@@ -31,7 +38,8 @@ export function GridResponse({ options, state, dispatch, confirmKey }: GridRespo
         minColumnCount={2}
         selectedOptions={state.responses}
         onSelect={(word) => dispatch({ type: 'toggle_word', word })}
-        confirmKey={confirmKey}
+        caption={RECALL_TEXT.formatShortSelectionCount(selectedCount, state.targetCount)}
+        confirmKey={{ ...confirmKey, variant: selectedCount === state.targetCount ? 'primary' : 'secondary' }}
       />
     </>
   );

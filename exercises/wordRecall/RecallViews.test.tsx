@@ -85,7 +85,7 @@ describe('the grid', () => {
     await enterWords([...TARGETS, DISTRACTORS[0]]);
 
     expect(screen.getByRole('checkbox', { name: DISTRACTORS[0] })).not.toBeChecked();
-    expect(screen.getByText('Undo a word to choose another.')).toBeOnTheScreen();
+    expect(screen.getByText('Tap a chosen word to remove it.')).toBeOnTheScreen();
   });
 
   it('keeps the selection when the person goes back from "Any more words?"', async () => {

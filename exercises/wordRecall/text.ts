@@ -25,11 +25,10 @@ export const RECALL_TEXT = {
   delayedQuestion: 'What were the 8 words?',
   formatControlsQuestion: (mode: RecallMode, word: string) =>
     `Practice: ${mode === 'grid' ? 'choose' : 'type'} “${word}”`,
-  formatSelectionCount: (selectedCount: number, limit: number) =>
-    selectedCount === 0
-      ? `Choose ${limit === 1 ? '1 word' : `up to ${limit} words`}.`
-      : `You have chosen ${selectedCount} of ${limit}.`,
-  selectionLimit: 'Undo a word to choose another.',
+  formatSelectionPrompt: (limit: number) => `Choose ${limit === 1 ? '1 word' : `up to ${limit} words`}.`,
+  formatSelectionCount: (selectedCount: number, limit: number) => `You have chosen ${selectedCount} of ${limit}.`,
+  formatShortSelectionCount: (selectedCount: number, limit: number) => `${selectedCount} of ${limit}`,
+  selectionLimit: 'Tap a chosen word to remove it.',
   done: 'Done',
 
   inputLabel: 'Type a word',

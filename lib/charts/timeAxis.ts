@@ -21,7 +21,12 @@ interface TickInterval {
   /** The shortest distance between two ticks. */
   dayCount: number;
   labelLength: number;
-  listDates(range: TimeRange): Date[];
+  /** The number of days, months or years between two ticks. */
+  step: number;
+  /** The start of each day, month or year that `range` overlaps. */
+  listBoundaries(range: TimeRange): Date[];
+  /** True for the boundaries that make the most familiar labels, such as quarters and decades. */
+  isRound(date: Date): boolean;
   formatLabel(date: Date): string;
 }
 
@@ -29,7 +34,9 @@ function createDayInterval(step: number): TickInterval {
   return {
     dayCount: step,
     labelLength: 6,
-    listDates: (range) => eachDayOfInterval(range, { step }),
+    step,
+    listBoundaries: eachDayOfInterval,
+    isRound: () => false,
     formatLabel: (date) => format(date, 'd MMM'),
   };
 }
@@ -38,7 +45,9 @@ function createMonthInterval(step: number): TickInterval {
   return {
     dayCount: step * 30 - 2,
     labelLength: 4,
-    listDates: (range) => eachMonthOfInterval(range).filter((date) => date.getMonth() % step === 0),
+    step,
+    listBoundaries: eachMonthOfInterval,
+    isRound: (date) => date.getMonth() % step === 0,
     formatLabel: (date) => format(date, date.getMonth() === 0 ? 'yyyy' : 'MMM'),
   };
 }
@@ -47,16 +56,18 @@ function createYearInterval(step: number): TickInterval {
   return {
     dayCount: step * 365,
     labelLength: 4,
-    listDates: (range) => eachYearOfInterval(range).filter((date) => date.getFullYear() % step === 0),
+    step,
+    listBoundaries: eachYearOfInterval,
+    isRound: (date) => date.getFullYear() % step === 0,
     formatLabel: (date) => format(date, 'yyyy'),
   };
 }
 
 /** From the shortest to the longest. */
 const TICK_INTERVALS = [
-  ...[1, 2, 7, 14].map(createDayInterval),
-  ...[1, 2, 3, 6].map(createMonthInterval),
-  ...[1, 2, 5, 10, 20].map(createYearInterval),
+  ...[1, 2, 4, 7, 14].map(createDayInterval),
+  ...[1, 2, 3, 4, 6].map(createMonthInterval),
+  ...[1, 2, 3, 5, 10, 20].map(createYearInterval),
 ];
 
 /**
@@ -77,11 +88,13 @@ export function computeTimeTicks(range: TimeRange, characterCapacity: number): T
   return [range.start, range.end].map((epochMs) => ({ epochMs, label: format(epochMs, pattern) }));
 }
 
+/** Uses the round boundaries, or steps from the first boundary if too few are round. */
 function listIntervalTicks(range: TimeRange, interval: TickInterval): TimeTick[] {
-  return interval
-    .listDates(range)
-    .filter((date) => date.getTime() >= range.start)
-    .map((date) => ({ epochMs: date.getTime(), label: interval.formatLabel(date) }));
+  const boundaries = interval.listBoundaries(range).filter((date) => date.getTime() >= range.start);
+  const roundDates = boundaries.filter(interval.isRound);
+  const dates =
+    roundDates.length >= MIN_TICK_COUNT ? roundDates : boundaries.filter((_date, index) => index % interval.step === 0);
+  return dates.map((date) => ({ epochMs: date.getTime(), label: interval.formatLabel(date) }));
 }
 
 function getEndLabelPattern(dayCount: number): string {

@@ -8,7 +8,7 @@ describe('computeTimeTicks', () => {
     ['one instant', '2027-01-10T09:00Z', '2027-01-10T09:00Z', ['10 Jan 2027']],
     ['one day', '2027-01-10T09:00Z', '2027-01-10T14:30Z', ['10 Jan, 09:00', '10 Jan, 14:30']],
     ['three days', '2027-01-07T09:00Z', '2027-01-10T09:00Z', ['8 Jan', '9 Jan', '10 Jan']],
-    ['a month', '2026-12-10T09:00Z', '2027-01-10T09:00Z', ['10 Dec', '10 Jan']],
+    ['a month', '2026-12-10T09:00Z', '2027-01-10T09:00Z', ['11 Dec', '25 Dec', '8 Jan']],
     ['six months', '2026-07-10T09:00Z', '2027-01-10T09:00Z', ['Sep', 'Nov', '2027']],
     ['a year', '2026-01-10T09:00Z', '2027-01-10T09:00Z', ['Apr', 'Jul', 'Oct', '2027']],
     ['four years', '2023-01-10T09:00Z', '2027-01-10T09:00Z', ['2024', '2025', '2026', '2027']],
@@ -16,6 +16,15 @@ describe('computeTimeTicks', () => {
     ['two centuries', '1827-01-10T09:00Z', '2027-01-10T09:00Z', ['Jan 1827', 'Jan 2027']],
   ])('labels %s', (_name, start, end, expectedLabels) => {
     const ticks = computeTimeTicks({ start: Date.parse(start), end: Date.parse(end) }, CHARACTER_CAPACITY);
+
+    expect(ticks.map(({ label }) => label)).toEqual(expectedLabels);
+  });
+
+  it.each([
+    ['five months', '2026-07-13T09:00Z', '2026-12-13T09:00Z', ['Aug', 'Oct', 'Dec']],
+    ['ten years', '2017-03-10T09:00Z', '2027-01-10T09:00Z', ['2019', '2022', '2025']],
+  ])('keeps 3 ticks for %s on a narrow axis', (_name, start, end, expectedLabels) => {
+    const ticks = computeTimeTicks({ start: Date.parse(start), end: Date.parse(end) }, 21);
 
     expect(ticks.map(({ label }) => label)).toEqual(expectedLabels);
   });

@@ -19,6 +19,11 @@ export function formatDate(instant: Instant): string {
   return format(instant, 'd MMMM yyyy');
 }
 
+/** "10 Jan 2027" */
+export function formatShortDate(instant: Instant): string {
+  return format(instant, 'd MMM yyyy');
+}
+
 /** "10 January" */
 export function formatDayAndMonth(instant: Instant): string {
   return format(instant, 'd MMMM');

@@ -84,6 +84,28 @@ export function formatRawValue(testKey: TestKey, { rawValue, durationMs }: Omit<
   }
 }
 
+/** A value of `toDisplayValue` with its shortest unit: "412 ms", "95%", "2 extra", "6/8". */
+export function formatShortDisplayValue(testKey: TestKey, value: number): string {
+  switch (testKey) {
+    case 'reaction_time':
+      return RAW_VALUE_TEXT.milliseconds(value);
+    case 'go_no_go':
+      return RAW_VALUE_TEXT.percent(value);
+    case 'trail_making_a':
+    case 'trail_making_b':
+      return RAW_VALUE_TEXT.seconds(value);
+    case 'sequential_planning':
+      return RAW_VALUE_TEXT.extra(value);
+    case 'digit_span':
+      return formatCount(value, nouns.digit);
+    case 'word_recall_immediate':
+    case 'word_recall_delayed':
+    case 'orientation':
+    case 'emotion_recognition':
+      return RAW_VALUE_TEXT.fraction(value, RAW_VALUE_SCALES[testKey].maxValue);
+  }
+}
+
 /** `formatRawValue`, followed by the errors if there were any: "34 s, 2 wrong taps". */
 export function formatRawResult(testKey: TestKey, score: RawScore): string {
   const value = formatRawValue(testKey, score);

@@ -2,7 +2,7 @@ import { BASELINE_SESSION_COUNT } from '@/constants/tests';
 import { EXERCISE_HISTORY_TEXT } from '@/constants/text/history';
 import { RECALL_MODE_LABELS, TEST_LABELS } from '@/constants/text/labels';
 import type { ValueScale } from '@/lib/charts/valueAxis';
-import { RAW_VALUE_SCALES, toDisplayValue } from '@/lib/format/rawValues';
+import { formatShortDisplayValue, RAW_VALUE_SCALES, toDisplayValue } from '@/lib/format/rawValues';
 import { computeMedian } from '@/lib/statistics';
 import type { TestKey } from '@/types/records';
 import type { TestHistoryEntry } from '@/types/repository';
@@ -11,7 +11,7 @@ import { filterByRange, type HistoryRange } from './historyRange';
 import { PACKAGE_MARKER_LABELS } from './scoreSeries';
 import type { TrendSeries } from './trendSeries';
 
-const RECALL_MARKER_LABELS = { filled: RECALL_MODE_LABELS.grid, hollow: RECALL_MODE_LABELS.typed };
+const RECALL_MARKER_LABELS = { filled: EXERCISE_HISTORY_TEXT.gridMarker, hollow: RECALL_MODE_LABELS.typed };
 
 /** In the unit of `toDisplayValue`. */
 const AXIS_SCALES: Record<TestKey, ValueScale> = {
@@ -45,6 +45,7 @@ export function buildExerciseSeries(history: ExerciseHistory, range: HistoryRang
   return {
     title: TEST_LABELS[testKey],
     unitLabel: RAW_VALUE_SCALES[testKey].unitLabel,
+    formatShortValue: (value) => formatShortDisplayValue(testKey, value),
     samples: filterExerciseEntries(history, range).map(({ session, result }) => ({
       sessionId: session.id,
       epochMs: Date.parse(session.completedAt),

@@ -1,5 +1,5 @@
 import { BASELINE_SESSION_COUNT } from '@/constants/tests';
-import { HISTORY_TEXT } from '@/constants/text/history';
+import { HISTORY_TEXT, TREND_TEXT } from '@/constants/text/history';
 import { DOMAIN_LABELS, PACKAGE_LABELS } from '@/constants/text/labels';
 import { SCORE_SCALE } from '@/lib/charts/valueAxis';
 import { describeSustainedChangeSummary } from '@/lib/explanation/describeSustainedChange';
@@ -24,6 +24,7 @@ export function buildScoreSeries(history: PersonHistory, metric: Metric, range: 
   return {
     title: HISTORY_TEXT.metricTitle(getMetricLabel(metric)),
     unitLabel: null,
+    formatShortValue: (score) => TREND_TEXT.shortScore(formatScore(score)),
     samples: filterByRange(sessions, ({ completedAt }) => completedAt, range, nowEpochMs).map((session) => ({
       sessionId: session.id,
       epochMs: Date.parse(session.completedAt),
@@ -36,9 +37,10 @@ export function buildScoreSeries(history: PersonHistory, metric: Metric, range: 
   };
 }
 
-/** The line under the chart's title. A lasting change has its own notice, so it is not repeated here. */
+/** The line under the chart's title. A lasting change has its own notice, so it is only named here. */
 export function describeProgress({ sessions, baseline, sustainedChange }: PersonHistory): string {
   if (baseline === null) return HISTORY_TEXT.baselinePending(BASELINE_SESSION_COUNT - sessions.length);
-  if (sustainedChange === null || sustainedChange.kind === 'change') return HISTORY_TEXT.scoreCaption;
+  if (sustainedChange === null) return HISTORY_TEXT.scoreCaption;
+  if (sustainedChange.kind === 'change') return HISTORY_TEXT.sustainedChange;
   return describeSustainedChangeSummary(sustainedChange);
 }

@@ -1,4 +1,4 @@
-import { ENTRY_TEXT, TREND_TEXT } from '@/constants/text/history';
+import { TREND_TEXT } from '@/constants/text/history';
 import type { TrendSample } from '@/lib/charts/trendGeometry';
 import type { ValueScale } from '@/lib/charts/valueAxis';
 import { formatDate } from '@/lib/format/dates';
@@ -13,6 +13,8 @@ export interface TrendSeries {
   title: string;
   /** In the plural. Null for scores. */
   unitLabel: string | null;
+  /** A value in at most 8 characters, so that the selected session's caption stays on 1 line. */
+  formatShortValue(value: number): string;
   /** In completion order. */
   samples: SessionSample[];
   scale: ValueScale;
@@ -24,10 +26,9 @@ export function getUnitLabel({ unitLabel }: TrendSeries, { value }: TrendSample)
   return unitLabel !== null && value === 1 ? unitLabel.replace(/s$/, '') : unitLabel;
 }
 
-/** "Score 84 · Standard", "6 words · Typed" */
+/** "84/100 · Standard", "412 ms · Quick" */
 export function formatSampleCaption(series: TrendSeries, sample: TrendSample): string {
-  const valueText = formatValue(series, sample);
-  return `${series.unitLabel === null ? ENTRY_TEXT.score(valueText) : valueText} · ${getMarkerLabel(series, sample)}`;
+  return `${series.formatShortValue(sample.value)} · ${getMarkerLabel(series, sample)}`;
 }
 
 /** "84 on 10 January 2027, Standard" */

@@ -6,13 +6,13 @@ import {
   formatPeriodDates,
 } from '@/lib/explanation/describeSustainedChange';
 import { explainStatus } from '@/lib/explanation/explainStatus';
+import { formatShortDate } from '@/lib/format/dates';
 import { formatScore } from '@/lib/format/numbers';
 import { computeBaseline } from '@/lib/scoring/baseline';
 import type { SustainedChangeSummary } from '@/lib/scoring/sustainedChangeSummary';
 import type { SessionComparison } from '@/types/repository';
 
 import { html, type Markup } from './markup';
-import { formatShortDate } from './shortDate';
 
 /** The two things that a doctor reads first: the latest status, and any lasting change. */
 export function renderFindings(latest: SessionComparison | null, summary: SustainedChangeSummary | null): Markup {

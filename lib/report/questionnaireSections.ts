@@ -2,13 +2,13 @@ import { RISK_INDEX_LABELS } from '@/constants/text/labels';
 import { DOCUMENT_TEXT } from '@/constants/text/report';
 import { RISK_FACTOR_TEXT } from '@/constants/text/risk';
 import { RESPONDENT_LABELS, SCREENING_ANSWER_LABELS, SCREENING_QUESTIONS } from '@/constants/text/screening';
+import { formatShortDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
 import { computeRiskScore } from '@/lib/scoring/risk';
 import type { RiskProfile, Screening, ScreeningAnswer } from '@/types/records';
 import type { RiskFactor } from '@/types/risk';
 
 import { html, type Markup } from './markup';
-import { formatShortDate } from './shortDate';
 
 export function renderQuestionnaires(screenings: Screening[], riskProfile: RiskProfile | null): Markup {
   return html`<section class="columns">

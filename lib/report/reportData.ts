@@ -61,3 +61,8 @@ export function restrictToRange(data: ReportData, range: HistoryRange): ReportDa
 export function hasReportContent({ sessions, screenings, riskProfile }: ReportData): boolean {
   return sessions.length > 0 || screenings.length > 0 || riskProfile !== null;
 }
+
+/** True if the person has completed sessions but none in the range. `sustainedChange` is null only without any. */
+export function hasOnlyEarlierSessions({ sessions, sustainedChange }: ReportData): boolean {
+  return sessions.length === 0 && sustainedChange !== null;
+}

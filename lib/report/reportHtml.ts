@@ -1,7 +1,7 @@
 import { COMMON_TEXT } from '@/constants/text/common';
 import { DOCUMENT_TEXT } from '@/constants/text/report';
 import { computeRingPoints, formatPoints } from '@/lib/charts/radarGeometry';
-import { formatDate } from '@/lib/format/dates';
+import { formatDate, formatShortDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
 import { computeBaseline } from '@/lib/scoring/baseline';
 import type { Person } from '@/types/records';
@@ -14,7 +14,6 @@ import { renderDomainTrends, renderOverviewCharts } from './reportCharts';
 import type { ReportData } from './reportData';
 import { REPORT_STYLES } from './reportStyles';
 import { renderConditions, renderScoreTable } from './sessionSections';
-import { formatShortDate } from './shortDate';
 
 const MARK_FRAME = { center: { x: 20, y: 22 }, radius: 21 };
 

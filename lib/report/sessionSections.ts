@@ -8,13 +8,13 @@ import {
   TEST_LABELS,
 } from '@/constants/text/labels';
 import { DOCUMENT_TEXT } from '@/constants/text/report';
+import { formatShortDate } from '@/lib/format/dates';
 import { formatCount, formatScore } from '@/lib/format/numbers';
 import { formatRawResult } from '@/lib/format/rawValues';
 import type { CompletedSession, Domain, TestKey } from '@/types/records';
 import type { SessionWithResults } from '@/types/repository';
 
 import { html, type Markup } from './markup';
-import { formatShortDate } from './shortDate';
 
 /** Keeps a raw result next to its score when there are few columns. */
 const MAX_COLUMN_WIDTH_PX = 190;

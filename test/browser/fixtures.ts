@@ -7,6 +7,8 @@ export interface PreviewOptions {
   screenshotVariants: Record<string, 'light' | 'dark'>;
   /** Query parameters added to every scenario. */
   scenarioDefaults: Record<string, string>;
+  /** The most images that one `capture` saves for each variant. */
+  maxScreenfulCount: number;
 }
 
 interface PreviewFixtures {
@@ -16,11 +18,10 @@ interface PreviewFixtures {
   capture(name: string): Promise<void>;
 }
 
-const MAX_SCREENFULS = 5;
-
 export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   screenshotVariants: [{}, { option: true }],
   scenarioDefaults: [{}, { option: true }],
+  maxScreenfulCount: [16, { option: true }],
 
   async openScenario({ page, scenarioDefaults }, provide) {
     await provide(async (name, parameters) => {
@@ -29,11 +30,11 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
     });
   },
 
-  async capture({ page, screenshotVariants }, provide) {
+  async capture({ page, screenshotVariants, maxScreenfulCount }, provide) {
     await provide(async (name) => {
       for (const [variant, colorScheme] of Object.entries(screenshotVariants)) {
         await page.emulateMedia({ colorScheme });
-        await captureScreenfuls(page, `screenshots/${variant}/${name}`);
+        await captureScreenfuls(page, `screenshots/${variant}/${name}`, maxScreenfulCount);
         expect.soft(await page.evaluate(auditAccessibility), `accessibility of ${variant}/${name}`).toEqual([]);
       }
       await page.emulateMedia({ colorScheme: 'light' });
@@ -41,14 +42,14 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   },
 });
 
-async function captureScreenfuls(page: Page, basePath: string) {
+async function captureScreenfuls(page: Page, basePath: string, maxScreenfulCount: number) {
   // Lets the theme change render and a fade finish. This is real time, also while the page's clock is paused.
   await page.waitForTimeout(300);
   await page.screenshot({ path: `${basePath}.png`, animations: 'disabled' });
 
   const scroller = await page.evaluateHandle(findScroller);
   const initialScrollTop = await scroller.evaluate((element) => element.scrollTop);
-  for (let screenNumber = 2; screenNumber <= MAX_SCREENFULS; screenNumber++) {
+  for (let screenNumber = 2; screenNumber <= maxScreenfulCount; screenNumber++) {
     if (!(await scroller.evaluate(scrollOneScreenful))) break;
     await page.waitForTimeout(100);
     await page.screenshot({ path: `${basePath}-${screenNumber}.png`, animations: 'disabled' });

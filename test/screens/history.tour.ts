@@ -7,6 +7,9 @@ import { playTest } from '@/test/browser/playTest';
 
 const DAY_MS = 86_400_000;
 
+// The lists have up to 1,200 rows.
+test.use({ maxScreenfulCount: 5 });
+
 /** Reloads, with the same records, on a device whose clock has moved by `dayCount`. */
 async function shiftClock(page: Page, dayCount: number) {
   await page.clock.install({ time: Date.now() + dayCount * DAY_MS });
@@ -82,7 +85,13 @@ test('history: a late typed session with context, after the clock was set back',
   await page.getByRole('textbox', { name: 'A short note' }).fill('The builders were next door all morning.');
   await pressButton(page, 'See History');
   await capture('history-clock-set-back');
+});
 
+test('exercise history: mixed recall modes', async ({ page, openScenario, capture }) => {
+  await openScenario('steady-year', { test: 'word_recall_delayed', recallMode: 'typed' });
+  await pressButton(page, 'Resume test');
+  await playTest(page, 'word_recall_delayed');
+  await pressButton(page, 'See History');
   await selectOption(page, 'Memory');
   await pressButton(page, /^Immediate Word Recall/);
   await capture('exercise-history-mixed-recall');

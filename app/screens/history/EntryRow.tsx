@@ -4,11 +4,11 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
-import { RowContent, rowStyles } from '@/components/ListRow';
+import { RowContent, rowStyles, type AccessoryPlacement } from '@/components/ListRow';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Touchable } from '@/components/Touchable';
 import { DELETION_TEXT } from '@/constants/text/history';
-import { RADII, SIZES, SPACING, TINT_ALPHA_HEX } from '@/constants/theme';
+import { ABANDONED_ICON, RADII, SIZES, SPACING, TINT_ALPHA_HEX } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { formatDate, formatDayAndMonth } from '@/lib/format/dates';
 import { formatScore } from '@/lib/format/numbers';
@@ -20,13 +20,14 @@ import { SwipeToDelete } from './SwipeToDelete';
 interface EntryRowProps {
   entry: HistoryEntry;
   description: EntryDescription;
+  badgePlacement: AccessoryPlacement;
   /** Replaces the badge with the delete button. */
   isEditing: boolean;
   onOpen(): void;
   onDelete(): Promise<void>;
 }
 
-export function EntryRow({ entry, description, isEditing, onOpen, onDelete }: EntryRowProps) {
+export function EntryRow({ entry, description, badgePlacement, isEditing, onOpen, onDelete }: EntryRowProps) {
   return (
     <SwipeToDelete onDelete={onDelete}>
       <View style={styles.row}>
@@ -44,6 +45,7 @@ export function EntryRow({ entry, description, isEditing, onOpen, onDelete }: En
               title={formatDayAndMonth(entry.date)}
               subtitle={description.subtitle}
               accessory={!isEditing && <OutcomeBadge entry={entry} label={description.outcome} />}
+              accessoryPlacement={badgePlacement}
             />
           </View>
           <EntryDetails description={description} />
@@ -64,7 +66,7 @@ export function EntryRow({ entry, description, isEditing, onOpen, onDelete }: En
 function EntryTile({ entry }: { entry: HistoryEntry }) {
   const { colors } = useTheme();
   if (entry.kind === 'screening') return <IconTile icon="clipboard-list" />;
-  if (entry.kind === 'abandoned') return <IconTile icon="circle-stop" color="textSecondary" />;
+  if (entry.kind === 'abandoned') return <IconTile icon={ABANDONED_ICON} color="textSecondary" />;
 
   return (
     <View style={[styles.scoreTile, { backgroundColor: colors.primary + TINT_ALPHA_HEX }]}>
@@ -80,7 +82,7 @@ function OutcomeBadge({ entry, label }: { entry: HistoryEntry; label: string }) 
     case 'completed':
       return <StatusBadge status={entry.session.status} />;
     case 'abandoned':
-      return <Badge label={label} icon="ban" tone="neutral" />;
+      return <Badge label={label} icon={ABANDONED_ICON} tone="neutral" />;
     case 'screening':
       return <Badge label={label} icon="flag" tone={entry.screening.flaggedCount > 0 ? 'warning' : 'neutral'} />;
   }

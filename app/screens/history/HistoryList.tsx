@@ -1,11 +1,12 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ENTRY_TEXT, HISTORY_TEXT } from '@/constants/text/history';
 import { SPACING } from '@/constants/theme';
+import { useCombinedTextScale } from '@/hooks/useCombinedTextScale';
 import { useEntryDeletion } from '@/hooks/useEntryDeletion';
 import { describeEntry } from '@/lib/history/describeEntry';
 import type { HistoryEntry } from '@/lib/history/historyEntries';
@@ -19,11 +20,16 @@ import { RangeTabs } from './RangeTabs';
 import { ScoreTrends } from './ScoreTrends';
 import { YearList } from './YearList';
 
+/** The window width at which the widest badge fits beside the longest date, at a text scale of 1. */
+const MIN_WIDTH_FOR_SIDE_BADGE = 390;
+
 /** The charts, followed by the sessions and screenings of the selected range. */
 export function HistoryList({ history }: { history: PersonHistory }) {
   const navigation = useNavigation<NavigationProp<RootStackParams>>();
   const [range, setRange] = useState<HistoryRange>('twelve_months');
   const [isEditing, setIsEditing] = useState(false);
+  const { width } = useWindowDimensions();
+  const badgePlacement = width >= MIN_WIDTH_FOR_SIDE_BADGE * useCombinedTextScale() ? 'beside' : 'below';
   const deleteEntry = useEntryDeletion(history.sessions);
   const entries = filterByRange(history.entries, ({ date }) => date, range, history.nowEpochMs);
 
@@ -59,6 +65,7 @@ export function HistoryList({ history }: { history: PersonHistory }) {
         <EntryRow
           entry={entry}
           description={describeEntry(entry, history.sessions)}
+          badgePlacement={badgePlacement}
           isEditing={isEditing}
           onOpen={() => openEntry(entry)}
           onDelete={() => deleteEntry(entry)}
@@ -76,7 +83,7 @@ function EntriesHeading({ isEditing, onToggle }: { isEditing: boolean; onToggle(
           {ENTRY_TEXT.heading}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {ENTRY_TEXT.deleteHint}
+          {isEditing ? ENTRY_TEXT.editingHint : ENTRY_TEXT.deleteHint}
         </AppText>
       </View>
       <Button label={isEditing ? ENTRY_TEXT.done : ENTRY_TEXT.edit} variant="secondary" onPress={onToggle} />

@@ -3,11 +3,11 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RadarChart } from '@/components/charts/RadarChart';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { ReportButton } from '@/components/ReportButton';
 import { RowGroup } from '@/components/RowGroup';
 import { SustainedChangeNotice } from '@/components/SustainedChangeNotice';
 import { DOMAINS, PACKAGE_TESTS, TEST_DOMAINS } from '@/constants/tests';
@@ -61,7 +61,7 @@ export function ScoreTrends({ history, range, onShowAll }: ScoreTrendsProps) {
       />
       {history.sustainedChange?.kind === 'change' && (
         <SustainedChangeNotice change={history.sustainedChange.change}>
-          <Button label={HISTORY_TEXT.openReport} variant="outline" onPress={() => navigation.navigate('Report')} />
+          <ReportButton onPress={() => navigation.navigate('Report')} />
         </SustainedChangeNotice>
       )}
       <ExerciseLinks metric={metric} onOpen={(testKey) => navigation.navigate('ExerciseHistory', { testKey })} />

@@ -11,7 +11,7 @@ import { TREND_TEXT } from '@/constants/text/history';
 import { RADII, SPACING, TEXT_VARIANTS, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { computeTrendGeometry } from '@/lib/charts/trendGeometry';
-import { formatDate } from '@/lib/format/dates';
+import { formatShortDate } from '@/lib/format/dates';
 import { formatScore } from '@/lib/format/numbers';
 import {
   describeSample,
@@ -114,7 +114,7 @@ export function TrendCard({ series, color, caption, badge, onOpenResults }: Tren
           style={styles.selectedSession}
         >
           <AppText variant="bodyBold" isCentered>
-            {formatDate(selectedSample.epochMs)}
+            {formatShortDate(selectedSample.epochMs)}
           </AppText>
           <AppText variant="caption" color="textSecondary" isCentered>
             {formatSampleCaption(series, selectedSample)}

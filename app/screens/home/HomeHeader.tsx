@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { HOME_TEXT } from '@/constants/text/home';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 interface HomeHeaderProps {
   name: string;
@@ -17,20 +18,20 @@ interface HomeHeaderProps {
 const LONG_NAME_LENGTH = 14;
 
 export function HomeHeader({ name, onSwitchPerson, onOpenSettings }: HomeHeaderProps) {
+  const isCompact = useIsCompact();
+
   return (
     <View style={styles.header}>
       <Touchable role="button" label={HOME_TEXT.switchPerson(name)} onPress={onSwitchPerson} style={styles.person}>
-        <Avatar name={name} size={SIZES.tapTarget} />
+        {!isCompact && <Avatar name={name} size={SIZES.tapTarget} />}
         <View style={styles.text}>
-          <AppText variant="caption" color="textSecondary">
-            {HOME_TEXT.personCaption}
-          </AppText>
-          <View style={styles.nameRow}>
-            <AppText variant={name.length > LONG_NAME_LENGTH ? 'bodyBold' : 'heading'} style={styles.name}>
-              {name}
+          <View style={styles.captionRow}>
+            <AppText variant="caption" color="textSecondary">
+              {HOME_TEXT.personCaption}
             </AppText>
-            <Icon name="chevron-down" size={14} color="textSecondary" />
+            <Icon name="chevron-down" size={13} color="textSecondary" />
           </View>
+          <AppText variant={name.length > LONG_NAME_LENGTH ? 'bodyBold' : 'heading'}>{name}</AppText>
         </View>
       </Touchable>
       <IconButton icon="gear" label={HOME_TEXT.settings} isOutlined onPress={onOpenSettings} />
@@ -48,6 +49,5 @@ const styles = StyleSheet.create({
   },
   person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flexShrink: 1 },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { ReportButton } from '@/components/ReportButton';
 import { SustainedChangeNotice } from '@/components/SustainedChangeNotice';
 import { HOME_TEXT } from '@/constants/text/home';
 import { useServices } from '@/contexts/ServicesContext';
@@ -19,7 +20,7 @@ export function HomeNotices({ summary, onOpen }: HomeNoticesProps) {
     <>
       {sustainedChange && (
         <SustainedChangeNotice change={sustainedChange}>
-          <Button label={HOME_TEXT.openReport} icon="file-lines" variant="outline" onPress={() => onOpen('Report')} />
+          <ReportButton onPress={() => onOpen('Report')} />
         </SustainedChangeNotice>
       )}
       {riskProfile && isProfileOverdue(riskProfile.savedAt, nowEpochMs, clock.getTimeZone()) && (

@@ -25,13 +25,14 @@ interface ScoreCardProps {
 }
 
 export function ScoreCard({ summary, onStart, onResume, onOpenResults }: ScoreCardProps) {
-  const { comparison, openSession, nowEpochMs } = summary;
+  const { comparison, openSession, sustainedChange, nowEpochMs } = summary;
 
   return (
     <LinearGradient colors={BRAND_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
       {comparison ? (
         <LatestScore
           comparison={comparison}
+          hasNextStep={!sustainedChange}
           nowEpochMs={nowEpochMs}
           onPress={() => onOpenResults(comparison.session.id)}
         />
@@ -69,11 +70,13 @@ function NoScore() {
 
 interface LatestScoreProps {
   comparison: SessionComparison;
+  /** False if the notice of a lasting change follows, since that gives firmer advice. */
+  hasNextStep: boolean;
   nowEpochMs: number;
   onPress(): void;
 }
 
-function LatestScore({ comparison, nowEpochMs, onPress }: LatestScoreProps) {
+function LatestScore({ comparison, hasNextStep, nowEpochMs, onPress }: LatestScoreProps) {
   const { session } = comparison;
   const score = formatScore(session.compositeScore);
   const { short, urgentAdvice } = explainStatus(comparison);
@@ -105,7 +108,7 @@ function LatestScore({ comparison, nowEpochMs, onPress }: LatestScoreProps) {
           {short.headline}
         </AppText>
         <AppText variant="caption" color="onBrand">
-          {[short.detail, short.nextStep, urgentAdvice].filter(Boolean).join(' ')}
+          {[short.detail, hasNextStep && short.nextStep, urgentAdvice].filter(Boolean).join(' ')}
         </AppText>
       </View>
       <View style={styles.caption}>

@@ -13,6 +13,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { DISCLAIMER_TEXT } from '@/constants/text/onboarding';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSettings } from '@/hooks/useSettings';
 import { toIsoDateTime } from '@/lib/format/dates';
 
@@ -24,6 +25,7 @@ const FEATURES = [
 
 export function DisclaimerScreen() {
   const { clock } = useServices();
+  const isCompact = useIsCompact();
   const { updateSettings } = useSettings();
   const [isAccepted, setIsAccepted] = useState(false);
 
@@ -31,27 +33,31 @@ export function DisclaimerScreen() {
     return updateSettings({ disclaimerAcceptedAt: toIsoDateTime(clock.getEpochMs()) });
   }
 
+  const notice = <Notice title={DISCLAIMER_TEXT.noticeTitle} message={DISCLAIMER_TEXT.noticeMessage} />;
+  const footer = (
+    <>
+      <Checkbox label={DISCLAIMER_TEXT.accept} isChecked={isAccepted} onChange={setIsAccepted} />
+      <Button label={DISCLAIMER_TEXT.continue} isDisabled={!isAccepted} onPress={acceptDisclaimer} />
+    </>
+  );
+
   return (
     <ScreenFrame>
-      <ScreenBody
-        footer={<Button label={DISCLAIMER_TEXT.continue} isDisabled={!isAccepted} onPress={acceptDisclaimer} />}
-      >
-        <View style={styles.mark}>
-          <BrandMark size={84} />
+      <ScreenBody footer={footer}>
+        <View style={isCompact ? styles.compactMark : styles.mark}>
+          <BrandMark size={isCompact ? 48 : 84} />
         </View>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
           {DISCLAIMER_TEXT.title}
         </AppText>
+        {/* The notice must be in view together with the checkbox that accepts it. */}
+        {isCompact && notice}
         {FEATURES.map(({ text, icon, color }) => (
           <View key={icon} accessible style={styles.feature}>
             <RowContent {...text} leading={<IconTile icon={icon} color={color} />} />
           </View>
         ))}
-        <Notice title={DISCLAIMER_TEXT.noticeTitle} message={DISCLAIMER_TEXT.noticeMessage} />
-        {/* In the scrolling content, so that on a small screen it cannot be ticked before the notice is seen. */}
-        <View style={styles.acceptance}>
-          <Checkbox label={DISCLAIMER_TEXT.accept} isChecked={isAccepted} onChange={setIsAccepted} />
-        </View>
+        {!isCompact && notice}
       </ScreenBody>
     </ScreenFrame>
   );
@@ -59,6 +65,6 @@ export function DisclaimerScreen() {
 
 const styles = StyleSheet.create({
   mark: { paddingTop: SPACING.xl },
+  compactMark: { paddingTop: SPACING.sm },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 2 },
-  acceptance: { marginTop: 'auto' },
 });

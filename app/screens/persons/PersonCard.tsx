@@ -14,6 +14,7 @@ import { PERSON_SWITCHER_TEXT } from '@/constants/text/persons';
 import { SIZES, SPACING, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useDisplayName } from '@/hooks/useDisplayName';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { explainStatus } from '@/lib/explanation/explainStatus';
 import type { PersonSummary } from '@/lib/persons/personSummary';
 import type { SessionComparison } from '@/types/repository';
@@ -28,6 +29,7 @@ interface PersonCardProps {
 
 export function PersonCard({ summary, isActive, onSelect, onEdit, onDelete }: PersonCardProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { person, lastTest, isTestDue, isProfileDue } = summary;
   const displayName = useDisplayName(person);
   const status = lastTest?.comparison.session.status;
@@ -49,7 +51,7 @@ export function PersonCard({ summary, isActive, onSelect, onEdit, onDelete }: Pe
         style={styles.summary}
       >
         <View style={styles.identity}>
-          <Avatar name={person.name} />
+          {!isCompact && <Avatar name={person.name} />}
           <View style={styles.names}>
             <AppText variant="bodyBold">{displayName}</AppText>
             <AppText variant="caption" color="textSecondary">

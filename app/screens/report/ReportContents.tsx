@@ -7,7 +7,7 @@ import { RESPONDENT_LABELS } from '@/constants/text/screening';
 import { describeSustainedChangeSummary } from '@/lib/explanation/describeSustainedChange';
 import { formatDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
-import type { ReportData } from '@/lib/report/reportData';
+import { hasOnlyEarlierSessions, type ReportData } from '@/lib/report/reportData';
 
 export function ReportContents({ data }: { data: ReportData }) {
   const { sessions, sustainedChange, riskProfile } = data;
@@ -47,13 +47,13 @@ export function ReportContents({ data }: { data: ReportData }) {
   );
 }
 
-function describeSessions({ sessions, sustainedChange }: ReportData): string {
+function describeSessions(data: ReportData): string {
+  const { sessions } = data;
   const latestSession = sessions.at(-1);
   if (latestSession) {
     return REPORT_TEXT.testsSummary(formatCount(sessions.length, 'test'), formatDate(latestSession.completedAt));
   }
-  const hasSessionOutsideRange = sustainedChange !== null;
-  return hasSessionOutsideRange ? REPORT_TEXT.noTestsInPeriod : REPORT_TEXT.noTests;
+  return hasOnlyEarlierSessions(data) ? REPORT_TEXT.noTestsIncluded : REPORT_TEXT.noTests;
 }
 
 function describeScreenings({ screenings }: ReportData): string {

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DisclaimerFooter } from '@/components/DisclaimerFooter';
+import { Notice } from '@/components/Notice';
 import { ScreenBody } from '@/components/ScreenBody';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -13,7 +14,7 @@ import { REPORT_TEXT } from '@/constants/text/report';
 import { SPACING } from '@/constants/theme';
 import { useReportSharing } from '@/hooks/useReportSharing';
 import type { HistoryRange } from '@/lib/history/historyRange';
-import { restrictToRange, type ReportData } from '@/lib/report/reportData';
+import { hasOnlyEarlierSessions, restrictToRange, type ReportData } from '@/lib/report/reportData';
 import type { Person } from '@/types/records';
 import type { PaperSize } from '@/types/services';
 
@@ -43,6 +44,7 @@ export function ReportForm({ person, fullData }: { person: Person; fullData: Rep
       <View style={styles.field}>
         <AppText variant="bodyBold">{REPORT_TEXT.period}</AppText>
         <RangeTabs range={range} onChange={setRange} />
+        {hasOnlyEarlierSessions(data) && <Notice icon="circle-info" message={REPORT_TEXT.noTestsInPeriod} />}
       </View>
       <View style={styles.field}>
         <AppText variant="bodyBold">{REPORT_TEXT.paper}</AppText>

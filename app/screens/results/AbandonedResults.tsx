@@ -8,7 +8,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { PACKAGE_TESTS } from '@/constants/tests';
 import { PACKAGE_LABELS } from '@/constants/text/labels';
 import { RESULTS_TEXT } from '@/constants/text/results';
-import { SPACING } from '@/constants/theme';
+import { ABANDONED_ICON, SPACING } from '@/constants/theme';
 import { formatDate } from '@/lib/format/dates';
 import type { Session, TestResultSummary } from '@/types/records';
 
@@ -21,7 +21,7 @@ export function AbandonedResults({ session, results }: { session: Session; resul
     <>
       <Card>
         <View style={styles.labels}>
-          <Badge label={RESULTS_TEXT.abandoned} icon="door-open" tone="neutral" />
+          <Badge label={RESULTS_TEXT.abandoned} icon={ABANDONED_ICON} tone="neutral" />
           {session.assisted && <Badge label={RESULTS_TEXT.assisted} icon="user-group" tone="neutral" />}
         </View>
         <View>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { rowStyles } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Touchable } from '@/components/Touchable';
@@ -43,7 +44,7 @@ function TestResultRow({ result, recallMode, onOpenTest }: TestResultRowProps) {
 
   const content = (
     <>
-      <Icon name={DOMAIN_ICONS[domain]} size={18} color={domain} />
+      <IconTile icon={DOMAIN_ICONS[domain]} size={36} color={domain} />
       <View style={styles.text}>
         <AppText variant="bodyBold">{TEST_LABELS[testKey]}</AppText>
         {captions.map((caption) => (

@@ -9,6 +9,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Notice } from '@/components/Notice';
 import { BMI_CALCULATOR_TEXT, BMI_CATEGORY_LABELS } from '@/constants/text/risk';
 import { SPACING } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { RiskFormControl } from '@/hooks/useRiskForm';
 import { getBmiCategory } from '@/lib/risk/bmi';
 
@@ -20,6 +21,7 @@ interface BmiCalculatorProps {
 
 export function BmiCalculator({ control, bmi, onClear }: BmiCalculatorProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const isCompact = useIsCompact();
   const units = useWatch({ control, name: 'units' });
 
   function closeCalculator() {
@@ -37,7 +39,7 @@ export function BmiCalculator({ control, bmi, onClear }: BmiCalculatorProps) {
         hint={hint}
         inputMode="decimal"
         enterKeyHint="done"
-        style={units === 'imperial' && styles.halfField}
+        style={units === 'imperial' && !isCompact && styles.halfField}
       />
     );
   }
@@ -65,11 +67,11 @@ export function BmiCalculator({ control, bmi, onClear }: BmiCalculatorProps) {
         </>
       ) : (
         <>
-          <View style={styles.fieldRow}>
+          <View style={isCompact ? styles.fieldColumn : styles.fieldRow}>
             {renderField('feet')}
             {renderField('inches')}
           </View>
-          <View style={styles.fieldRow}>
+          <View style={isCompact ? styles.fieldColumn : styles.fieldRow}>
             {renderField('stones', BMI_CALCULATOR_TEXT.stonesHint)}
             {renderField('pounds')}
           </View>
@@ -88,5 +90,6 @@ export function BmiCalculator({ control, bmi, onClear }: BmiCalculatorProps) {
 
 const styles = StyleSheet.create({
   fieldRow: { flexDirection: 'row', gap: SPACING.md },
+  fieldColumn: { gap: SPACING.md },
   halfField: { flex: 1 },
 });

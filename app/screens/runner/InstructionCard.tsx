@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { FadeInView } from '@/components/FadeInView';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
@@ -12,8 +11,10 @@ import { RUNNER_TEXT } from '@/constants/text/runner';
 import { DOMAIN_ICONS, RADII, SPACING, TINT_ALPHA_HEX } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { EXERCISES } from '@/exercises/registry';
-import { useReadAloud } from '@/hooks/useReadAloud';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { RecallMode, TestKey } from '@/types/records';
+
+import { InstructionActions } from './InstructionActions';
 
 interface InstructionCardProps {
   testKey: TestKey;
@@ -24,30 +25,36 @@ interface InstructionCardProps {
 
 export function InstructionCard({ testKey, recallMode, isRestart, onStart }: InstructionCardProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { Illustration, getInstructionSteps } = EXERCISES[testKey];
   const domain = TEST_DOMAINS[testKey];
   const steps = getInstructionSteps({ recallMode });
-  const { speechState, toggleSpeech } = useReadAloud(`${TEST_LABELS[testKey]}. ${steps.join(' ')}`);
-  const isSpeaking = speechState === 'speaking';
+  const title = TEST_LABELS[testKey];
+  // A compact screen has room for either the restart notice or the drawing, which was shown before the restart.
+  const hasIllustration = !(isCompact && isRestart);
 
   return (
     <FadeInView style={styles.fill}>
-      <ScreenBody footer={<Button label={RUNNER_TEXT.startPractice} onPress={onStart} />}>
+      <ScreenBody footer={<InstructionActions spokenText={`${title}. ${steps.join(' ')}`} onStart={onStart} />}>
         {isRestart && <Notice icon="rotate-left" message={RUNNER_TEXT.restartNotice} />}
-        <View aria-hidden style={[styles.illustration, { backgroundColor: colors[domain] + TINT_ALPHA_HEX }]}>
-          <View style={StyleSheet.absoluteFill}>
-            <Illustration />
+        {hasIllustration && (
+          <View aria-hidden style={[styles.illustration, { backgroundColor: colors[domain] + TINT_ALPHA_HEX }]}>
+            <View style={StyleSheet.absoluteFill}>
+              <Illustration />
+            </View>
           </View>
-        </View>
+        )}
         <View style={styles.titles}>
-          <View style={styles.domain}>
-            <Icon name={DOMAIN_ICONS[domain]} size={17} color={domain} />
-            <AppText variant="bodyBold" color={domain}>
-              {DOMAIN_LABELS[domain]}
-            </AppText>
-          </View>
-          <AppText role="heading" variant="title">
-            {TEST_LABELS[testKey]}
+          {!isCompact && (
+            <View style={styles.domain}>
+              <Icon name={DOMAIN_ICONS[domain]} size={17} color={domain} />
+              <AppText variant="bodyBold" color={domain}>
+                {DOMAIN_LABELS[domain]}
+              </AppText>
+            </View>
+          )}
+          <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
+            {title}
           </AppText>
         </View>
         {steps.map((step, index) => (
@@ -57,23 +64,11 @@ export function InstructionCard({ testKey, recallMode, isRestart, onStart }: Ins
                 {index + 1}
               </AppText>
             </View>
-            <AppText variant="instruction" style={styles.fill}>
+            <AppText variant={isCompact ? 'body' : 'instruction'} style={styles.fill}>
               {step}
             </AppText>
           </View>
         ))}
-        <View style={styles.speech}>
-          {speechState === 'unavailable' ? (
-            <Notice icon="volume-xmark" message={RUNNER_TEXT.speechUnavailable} />
-          ) : (
-            <Button
-              label={isSpeaking ? RUNNER_TEXT.stopReading : RUNNER_TEXT.readAloud}
-              icon={isSpeaking ? 'stop' : 'volume-high'}
-              variant="secondary"
-              onPress={toggleSpeech}
-            />
-          )}
-        </View>
       </ScreenBody>
     </FadeInView>
   );
@@ -87,5 +82,4 @@ const styles = StyleSheet.create({
   domain: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   step: { flexDirection: 'row', gap: 12 },
   stepNumber: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
-  speech: { marginTop: 'auto', marginBottom: -SPACING.md },
 });

@@ -8,6 +8,7 @@ import { PACKAGE_LABELS } from '@/constants/text/labels';
 import { PACKAGE_PICKER_TEXT } from '@/constants/text/runner';
 import { DOMAIN_ICONS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { PackageKey } from '@/types/records';
 
 interface PackageCardProps {
@@ -19,6 +20,7 @@ interface PackageCardProps {
 
 export function PackageCard({ packageKey, isSelected, wasLastUsed, onPress }: PackageCardProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { duration, description } = PACKAGE_PICKER_TEXT.packages[packageKey];
 
   return (
@@ -27,13 +29,15 @@ export function PackageCard({ packageKey, isSelected, wasLastUsed, onPress }: Pa
       description={PACKAGE_PICKER_TEXT.summary(PACKAGE_TESTS[packageKey].length, duration)}
       isSelected={isSelected}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.surface }]}
+      style={[styles.card, isCompact && styles.compactCard, { backgroundColor: colors.surface }]}
     >
-      <View style={styles.domains}>
-        {DOMAINS.map((domain) => (
-          <IconTile key={domain} icon={DOMAIN_ICONS[domain]} color={domain} />
-        ))}
-      </View>
+      {!isCompact && (
+        <View style={styles.domains}>
+          {DOMAINS.map((domain) => (
+            <IconTile key={domain} icon={DOMAIN_ICONS[domain]} color={domain} />
+          ))}
+        </View>
+      )}
       <AppText variant="caption" color="textSecondary">
         {wasLastUsed ? `${description} ${PACKAGE_PICKER_TEXT.lastUsed}` : description}
       </AppText>
@@ -43,5 +47,6 @@ export function PackageCard({ packageKey, isSelected, wasLastUsed, onPress }: Pa
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SIZES.cardPadding, borderRadius: RADII.card },
+  compactCard: { gap: SPACING.xs, paddingVertical: SPACING.md },
   domains: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

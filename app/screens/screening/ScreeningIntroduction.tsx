@@ -1,12 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
 import { FormChoiceField } from '@/components/forms/FormChoiceField';
 import { MessageState } from '@/components/MessageState';
 import { SCREENING_TEXT } from '@/constants/text/screening';
+import { SPACING } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { ScreeningFormControl } from '@/hooks/useScreeningForm';
 
 export function ScreeningIntroduction({ control }: { control: ScreeningFormControl }) {
+  const isCompact = useIsCompact();
+
   return (
     <>
-      <MessageState icon="clipboard-list" title={SCREENING_TEXT.introTitle} message={SCREENING_TEXT.introMessage} />
+      {isCompact ? (
+        <View style={styles.compactIntroduction}>
+          <AppText role="heading" variant="heading">
+            {SCREENING_TEXT.introTitle}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {SCREENING_TEXT.introMessage}
+          </AppText>
+        </View>
+      ) : (
+        <MessageState icon="clipboard-list" title={SCREENING_TEXT.introTitle} message={SCREENING_TEXT.introMessage} />
+      )}
       <FormChoiceField
         control={control}
         name="respondent"
@@ -16,3 +34,7 @@ export function ScreeningIntroduction({ control }: { control: ScreeningFormContr
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  compactIntroduction: { gap: SPACING.xs },
+});

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -11,8 +11,8 @@ import { RadioGroup } from '@/components/RadioGroup';
 import { ScreenBody } from '@/components/ScreenBody';
 import { SCREENING_QUESTIONS, SCREENING_TEXT } from '@/constants/text/screening';
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { ScreeningFormControl } from '@/hooks/useScreeningForm';
 import type { Respondent } from '@/types/records';
 
@@ -24,15 +24,10 @@ interface ScreeningQuestionViewProps {
   onForward(): Promise<void>;
 }
 
-/** The window height, at normal text size, below which the card and its icon give way to the question. */
-const MIN_HEIGHT_FOR_CARD = 740;
-
 export function ScreeningQuestionView({ control, index, respondent, isLast, onForward }: ScreeningQuestionViewProps) {
-  const { textScale } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const { field, fieldState } = useController({ control, name: `answers.${index}` });
   const { icon, [respondent]: questionText } = SCREENING_QUESTIONS[index];
-  const hasCard = height >= MIN_HEIGHT_FOR_CARD * textScale * fontScale;
   useAnnouncement(questionText);
 
   // The answers are in the footer, because an answer that is scrolled out of view would bias the result.
@@ -50,10 +45,10 @@ export function ScreeningQuestionView({ control, index, respondent, isLast, onFo
   );
   const wording = (
     <View style={styles.wording}>
-      <AppText role="heading" variant={hasCard ? 'heading' : 'action'} isCentered={hasCard}>
+      <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered={!isCompact}>
         {questionText}
       </AppText>
-      <AppText variant={hasCard ? 'body' : 'caption'} color="textSecondary" isCentered={hasCard}>
+      <AppText variant={isCompact ? 'caption' : 'body'} color="textSecondary" isCentered={!isCompact}>
         {SCREENING_TEXT.questionPeriod}
       </AppText>
     </View>
@@ -62,20 +57,20 @@ export function ScreeningQuestionView({ control, index, respondent, isLast, onFo
   return (
     <ScreenBody footer={footer}>
       <ProgressBar progress={(index + 1) / SCREENING_QUESTIONS.length} />
-      {hasCard ? (
+      {isCompact ? (
+        wording
+      ) : (
         <Card style={styles.card}>
-          <IconTile icon={icon} size={84} />
+          <IconTile icon={icon} size={64} />
           {wording}
         </Card>
-      ) : (
-        wording
       )}
     </ScreenBody>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   button: { marginTop: SPACING.sm },
   wording: { alignSelf: 'stretch', gap: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { DisclaimerFooter } from '@/components/DisclaimerFooter';
 import { MessageState } from '@/components/MessageState';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
+import { ReportButton } from '@/components/ReportButton';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { SCREENING_RESULT_TEXT } from '@/constants/text/screening';
@@ -34,7 +35,10 @@ export function ScreeningResultScreen({ navigation, route }: ScreenProps<'Screen
             ) : (
               <>
                 <ScreeningSummaryCard screening={result.screening} dateText={result.dateText} />
-                <AdviceNotice flaggedCount={result.screening.flaggedCount} />
+                <AdviceNotice
+                  flaggedCount={result.screening.flaggedCount}
+                  onOpenReport={() => navigation.navigate('Report')}
+                />
                 <TopicList answers={result.screening.answers} answer="yes" />
                 <TopicList answers={result.screening.answers} answer="sometimes" />
                 <DisclaimerFooter />
@@ -47,14 +51,16 @@ export function ScreeningResultScreen({ navigation, route }: ScreenProps<'Screen
   );
 }
 
-function AdviceNotice({ flaggedCount }: { flaggedCount: number }) {
+function AdviceNotice({ flaggedCount, onOpenReport }: { flaggedCount: number; onOpenReport(): void }) {
   return isDoctorAdvised(flaggedCount) ? (
     <Notice
       tone="warning"
       icon="user-doctor"
       title={SCREENING_RESULT_TEXT.doctorTitle}
       message={SCREENING_RESULT_TEXT.doctorMessage}
-    />
+    >
+      <ReportButton onPress={onOpenReport} />
+    </Notice>
   ) : (
     <Notice
       icon="circle-info"

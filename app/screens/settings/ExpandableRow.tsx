@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { RowContent, rowStyles } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 
 type ExpandableRowProps = Omit<ComponentProps<typeof RowContent>, 'accessory'> & { children: ReactNode };
 
@@ -30,5 +30,5 @@ export function ExpandableRow({ children, ...content }: ExpandableRowProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 10, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  panel: { gap: 10, paddingHorizontal: SIZES.cardPadding, paddingBottom: SPACING.md },
 });

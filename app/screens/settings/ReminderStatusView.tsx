@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { COMMON_TEXT } from '@/constants/text/common';
 import { REMINDERS_TEXT } from '@/constants/text/reminders';
+import { SIZES, SPACING } from '@/constants/theme';
 import { formatCalendarDate } from '@/lib/reminders/calendar';
 import type { ReminderState } from '@/lib/reminders/reminderOverview';
 
@@ -58,5 +59,5 @@ function StatusNotice({ reminder: { choice, status }, onOpenProfileForm, onRetry
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 10, paddingTop: 10, paddingBottom: 6 },
+  row: { paddingHorizontal: SIZES.cardPadding, paddingVertical: SPACING.md },
 });

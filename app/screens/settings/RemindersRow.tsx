@@ -12,10 +12,7 @@ export function RemindersRow({ onPress }: { onPress(): void }) {
   const name = useDisplayName(person);
   const { query } = useReminders(person.id);
   const warning = query.status === 'ready' ? getWarning(query.data) : null;
-  const summary =
-    query.status === 'ready'
-      ? SETTINGS_TEXT.remindersSummary(name, getSummary(query.data))
-      : SETTINGS_TEXT.remindersFor(name);
+  const summary = query.status === 'ready' ? describeReminders(query.data, name) : SETTINGS_TEXT.remindersFor(name);
 
   return (
     <ListRow
@@ -31,6 +28,17 @@ function getWarning({ monthly, annual }: ReminderOverview): string | null {
   const statusTypes = [monthly.status.type, annual.status.type];
   if (statusTypes.includes('blocked')) return REMINDERS_TEXT.notificationsOff;
   return statusTypes.includes('failed') || statusTypes.includes('over_limit') ? SETTINGS_TEXT.remindersFailed : null;
+}
+
+function describeReminders(overview: ReminderOverview, name: string): string {
+  const annualStatus = overview.annual.status.type;
+  if (annualStatus !== 'no_profile' && annualStatus !== 'overdue') {
+    return SETTINGS_TEXT.remindersSummary(name, getSummary(overview));
+  }
+  const scheduledText = overview.monthly.choice.enabled
+    ? SETTINGS_TEXT.remindersSummary(name, SETTINGS_TEXT.remindersMonthly)
+    : SETTINGS_TEXT.remindersNone(name);
+  return `${scheduledText}. ${SETTINGS_TEXT.annualReminderPending[annualStatus]}`;
 }
 
 function getSummary({ monthly, annual }: ReminderOverview): string {
