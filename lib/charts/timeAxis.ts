@@ -5,7 +5,7 @@ import { format } from 'date-fns/format';
 
 const DAY_MS = 86_400_000;
 const MIN_TICK_COUNT = 3;
-const LABEL_GAP_CHARACTERS = 2;
+const LABEL_GAP_CHARACTERS = 1.5;
 
 export interface TimeRange {
   start: number;
@@ -44,7 +44,8 @@ function createDayInterval(step: number): TickInterval {
 function createMonthInterval(step: number): TickInterval {
   return {
     dayCount: step * 30 - 2,
-    labelLength: 4,
+    // The mean of two adjacent labels, of which at most one is a year.
+    labelLength: 3.5,
     step,
     listBoundaries: eachMonthOfInterval,
     isRound: (date) => date.getMonth() % step === 0,

@@ -22,6 +22,7 @@ describe('computeTimeTicks', () => {
 
   it.each([
     ['five months', '2026-07-13T09:00Z', '2026-12-13T09:00Z', ['Aug', 'Oct', 'Dec']],
+    ['two years', '2025-01-13T09:00Z', '2026-12-13T09:00Z', ['Jul', '2026', 'Jul']],
     ['ten years', '2017-03-10T09:00Z', '2027-01-10T09:00Z', ['2019', '2022', '2025']],
   ])('keeps 3 ticks for %s on a narrow axis', (_name, start, end, expectedLabels) => {
     const ticks = computeTimeTicks({ start: Date.parse(start), end: Date.parse(end) }, 21);

@@ -1,7 +1,7 @@
 import { TIMEOUTS_MS } from '@/exercises/trailMaking/stimuli';
 import type { TestKey } from '@/types/records';
 
-import { formatRawResult, toDisplayValue, type RawScore } from './rawValues';
+import { formatRawResult, formatShortDisplayValue, toDisplayValue, type RawScore } from './rawValues';
 
 function formatScore(testKey: TestKey, rawValue: number, overrides: Partial<RawScore> = {}) {
   return formatRawResult(testKey, { rawValue, errors: 0, durationMs: null, ...overrides });
@@ -46,4 +46,15 @@ it('omits errors that restate the correct count', () => {
 
 it('converts a Go/No-Go ratio to a whole percentage', () => {
   expect(toDisplayValue('go_no_go', 0.55)).toBe(55);
+});
+
+it.each<[TestKey, number, string]>([
+  ['reaction_time', 412, '412 ms'],
+  ['go_no_go', 95, '95%'],
+  ['trail_making_b', 68, '68 s'],
+  ['sequential_planning', 2, '2 extra'],
+  ['digit_span', 7, '7 digits'],
+  ['emotion_recognition', 11, '11/12'],
+])('abbreviates the %s display value %d as "%s"', (testKey, value, expectedText) => {
+  expect(formatShortDisplayValue(testKey, value)).toBe(expectedText);
 });

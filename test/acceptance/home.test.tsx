@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveCompletedSession } from '@/test/builders/saveCompletedSession';
+import { pressButton } from '@/test/support/actions';
 import { createOnboardedDevice, renderApp } from '@/test/support/renderApp';
 
 async function renderHomeWithScores(scores: number[]) {
@@ -76,6 +77,27 @@ it('shows a lasting change after three low months', async () => {
   await renderApp(services);
 
   expect(screen.getByText('A lasting change, worth discussing with a doctor')).toBeOnTheScreen();
+});
+
+describe('with a lasting change', () => {
+  beforeEach(async () => {
+    const { person, repository, services } = await createOnboardedDevice();
+    for (const [monthIndex, score] of [80, 80, 80, 60, 60, 60].entries()) {
+      const completedAt = new Date(Date.UTC(2026, monthIndex, 15)).toISOString();
+      await saveCompletedSession(repository, { personId: person.id, score, completedAt });
+    }
+    await renderApp(services);
+  });
+
+  it('omits the next step of the latest status', () => {
+    expect(screen.getByText(/Sudden confusion/)).not.toHaveTextContent(/If this continues/);
+  });
+
+  it('names the change in the caption of the History chart', async () => {
+    await pressButton(/^History/);
+
+    expect(screen.getByText('A lasting change')).toBeOnTheScreen();
+  });
 });
 
 it('shows an error, not an empty history, when a read fails', async () => {

@@ -31,6 +31,16 @@ function storeProfile(savedAt: string) {
   return device.repository.saveRiskProfile(buildRiskProfile({ personId: 'margaret', savedAt }));
 }
 
+it('says in Settings that the annual reminder needs a profile', async () => {
+  await storeReminder('margaret', 'monthly_test');
+  await storeReminder('margaret', 'annual_profile');
+  await renderApp(device.services);
+
+  await pressButton('Settings');
+
+  expect(screen.getByText('Monthly for Margaret. The yearly one needs a risk profile.')).toBeOnTheScreen();
+});
+
 describe('the Reminders screen', () => {
   it('schedules the monthly reminder on the chosen day and time, and shows the next date', async () => {
     await openReminders();

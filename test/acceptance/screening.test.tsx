@@ -42,6 +42,15 @@ describe('Screening', () => {
     expect(screen.getByLabelText('3 of 11 answers flagged')).toBeOnTheScreen();
   });
 
+  it('opens the report from the advice', async () => {
+    await beginScreening();
+    await giveAnswers(THREE_YES);
+
+    await pressButton('Report for your doctor');
+
+    expect(screen.getByRole('button', { name: 'Share the PDF' })).toBeOnTheScreen();
+  });
+
   it('lists "sometimes" apart and does not count it toward the advice', async () => {
     await beginScreening();
 
