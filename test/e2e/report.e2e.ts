@@ -23,7 +23,7 @@ async function countPdfPages(page: Page, format: string, scale: number): Promise
 
 /** The preview's printer delivers the HTML as a download. */
 async function openSharedReport(page: Page): Promise<Page> {
-  await pressButton(page, /^Report for your doctor/);
+  await pressButton(page, /^Report for your doctor, /);
   await page.getByRole('radio', { name: 'All' }).click();
   const download = page.waitForEvent('download');
   await pressButton(page, 'Share the PDF');

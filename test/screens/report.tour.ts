@@ -1,6 +1,6 @@
 import { pressButton, test } from '@/test/browser/fixtures';
 
-const REPORT_LINK = /^Report for your doctor/;
+const REPORT_LINK = /^Report for your doctor, /;
 
 test('report', async ({ page, openScenario, capture }) => {
   for (const scenario of ['new-user', 'one-session', 'slow-decline']) {
