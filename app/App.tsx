@@ -41,7 +41,7 @@ export function App({ services }: { services: Services }) {
 function LaunchGate() {
   const { hideSplashScreen } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const { launch, relaunch } = useAppLaunch();
+  const { launch, relaunchApp } = useAppLaunch();
   const isReady = (areFontsLoaded || fontError !== null) && launch.status !== 'loading';
 
   useEffect(() => {
@@ -52,7 +52,7 @@ function LaunchGate() {
   if (launch.status === 'failed') {
     return (
       <AppShell settings={DEFAULT_SETTINGS}>
-        <StorageRecoveryScreen errorKind={launch.errorKind} onRelaunch={relaunch} />
+        <StorageRecoveryScreen errorKind={launch.errorKind} onRelaunch={relaunchApp} />
       </AppShell>
     );
   }
@@ -66,9 +66,12 @@ function LaunchGate() {
 function LaunchedApp() {
   const { lifecycle } = useServices();
   const settings = useAppState((state) => state.settings);
-  const refresh = useAppState((state) => state.refresh);
+  const refreshRecords = useAppState((state) => state.refreshRecords);
 
-  useEffect(() => lifecycle.subscribeToState((state) => state === 'active' && refresh()), [lifecycle, refresh]);
+  useEffect(
+    () => lifecycle.subscribeToState((state) => state === 'active' && refreshRecords()),
+    [lifecycle, refreshRecords],
+  );
 
   return (
     <AppShell settings={settings}>

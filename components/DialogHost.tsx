@@ -32,7 +32,7 @@ export function DialogHost() {
   if (dialog === null) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => dialog.close(null)}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => dialog.closeDialog(null)}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <ScrollView
           ref={scrollRef}
@@ -50,7 +50,7 @@ export function DialogHost() {
 }
 
 function DialogCard({ dialog }: { dialog: OpenDialog }) {
-  const { title, message, icon, tone, actions = [], dismissLabel, confirmationPhrase, close } = dialog;
+  const { title, message, icon, tone, actions = [], dismissLabel, confirmationPhrase, closeDialog } = dialog;
   const [typedText, setTypedText] = useState('');
   const isConfirmed = confirmationPhrase === undefined || matchesConfirmationPhrase(typedText, confirmationPhrase);
 
@@ -77,9 +77,15 @@ function DialogCard({ dialog }: { dialog: OpenDialog }) {
       )}
       <View style={styles.actions}>
         {actions.map(({ value, label, variant }) => (
-          <Button key={value} label={label} variant={variant} isDisabled={!isConfirmed} onPress={() => close(value)} />
+          <Button
+            key={value}
+            label={label}
+            variant={variant}
+            isDisabled={!isConfirmed}
+            onPress={() => closeDialog(value)}
+          />
         ))}
-        <Button label={dismissLabel} variant="outline" onPress={() => close(null)} />
+        <Button label={dismissLabel} variant="outline" onPress={() => closeDialog(null)} />
       </View>
     </Card>
   );

@@ -22,7 +22,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
       return <LoadingState />;
     case 'error':
       return (
-        <ScreenBody footer={<Button label={COMMON_TEXT.tryAgain} icon="rotate-right" onPress={query.retry} />}>
+        <ScreenBody footer={<Button label={COMMON_TEXT.tryAgain} icon="rotate-right" onPress={query.retryQuery} />}>
           <MessageState
             icon="triangle-exclamation"
             tone="warning"

@@ -10,10 +10,10 @@ export interface AppState {
   repository: Repository;
   persons: Person[];
   settings: AppSettings;
-  /** Incremented by `refresh`. Queries and the reminder schedule depend on it. */
+  /** Incremented by `refreshRecords`. Queries and the reminder schedule depend on it. */
   revision: number;
   /** Reloads `persons` and `settings`. Runs after every mutation and on every return to the foreground. */
-  refresh(): Promise<void>;
+  refreshRecords(): Promise<void>;
   /** Opens the recovery screen if `error` reports a corrupt database. */
   reportStorageError(error: unknown): void;
 }
@@ -37,7 +37,7 @@ export async function createAppStore(repository: Repository, onCorruption: () =>
     repository,
     revision: 0,
     reportStorageError,
-    async refresh() {
+    async refreshRecords() {
       // After a failed read the revision still advances, so that the visible screen's query shows the error.
       const records = await readSharedRecords().catch(reportStorageError);
       set((state) => ({ ...records, revision: state.revision + 1 }));

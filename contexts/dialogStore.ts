@@ -24,7 +24,7 @@ export interface DialogOptions<Value extends string = string> {
 
 export interface OpenDialog extends DialogOptions {
   id: number;
-  close(value: string | null): void;
+  closeDialog(value: string | null): void;
 }
 
 interface DialogState {
@@ -41,13 +41,13 @@ export function createDialogStore(): DialogStore {
   return createStore<DialogState>((set, get) => ({
     dialog: null,
     showDialog<Value extends string>(options: DialogOptions<Value>) {
-      get().dialog?.close(null);
+      get().dialog?.closeDialog(null);
       return new Promise<Value | null>((resolve) => {
-        function close(value: string | null) {
+        function closeDialog(value: string | null) {
           set({ dialog: null });
           resolve(value as Value | null);
         }
-        set({ dialog: { ...options, id: ++dialogCount, close } });
+        set({ dialog: { ...options, id: ++dialogCount, closeDialog } });
       });
     },
   }));

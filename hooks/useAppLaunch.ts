@@ -8,8 +8,8 @@ import { completeFinishedSessions } from '@/lib/session/completeFinishedSessions
 export type Launch =
   { status: 'loading' } | { status: 'ready'; store: AppStore } | { status: 'failed'; errorKind: StorageErrorKind };
 
-/** Opens the database and creates the app's store. `relaunch` repeats that after a failure. */
-export function useAppLaunch(): { launch: Launch; relaunch(): void } {
+/** Opens the database and creates the app's store. `relaunchApp` repeats that after a failure. */
+export function useAppLaunch(): { launch: Launch; relaunchApp(): void } {
   const { storage } = useServices();
   const [launch, setLaunch] = useState<Launch>({ status: 'loading' });
   const isLoading = launch.status === 'loading';
@@ -30,5 +30,5 @@ export function useAppLaunch(): { launch: Launch; relaunch(): void } {
     );
   }, [isLoading, storage]);
 
-  return { launch, relaunch: () => setLaunch({ status: 'loading' }) };
+  return { launch, relaunchApp: () => setLaunch({ status: 'loading' }) };
 }

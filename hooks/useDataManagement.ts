@@ -12,7 +12,7 @@ import { useSettings } from './useSettings';
 export function useDataManagement() {
   const { clock, files, notifications } = useServices();
   const repository = useAppState((state) => state.repository);
-  const refresh = useAppState((state) => state.refresh);
+  const refreshRecords = useAppState((state) => state.refreshRecords);
   const reportStorageError = useAppState((state) => state.reportStorageError);
   const { updateSettings } = useSettings();
   const { preparingType, writeExport, shareExport } = useExportSharing();
@@ -53,7 +53,7 @@ export function useDataManagement() {
       await repository.deleteAllRecords();
     });
     // After a failure, the refresh schedules the cancelled reminders again.
-    if (!isDeleted) await refresh();
+    if (!isDeleted) await refreshRecords();
   }
 
   return { isPreparingExport: preparingType !== null, exportAllData, deleteAllData };

@@ -35,6 +35,6 @@ export function usePersonForm(person: Person | undefined, onSaved?: () => void) 
   return {
     control,
     isYoung: isBelowIntendedAge(birthYearText, clock.getEpochMs()),
-    submit: handleSubmit((details) => saveForm((repository) => writePerson(repository, details), onSaved)),
+    submitForm: handleSubmit((details) => saveForm((repository) => writePerson(repository, details), onSaved)),
   };
 }

@@ -32,7 +32,7 @@ export function useReminderTaps(navigationRef: NavigationContainerRefWithCurrent
     const isTesting = navigationRef.getCurrentRoute()?.name === 'TestRunner';
     if (isTesting || !persons.some(({ id }) => id === target.personId)) return;
 
-    dialogStore.getState().dialog?.close(null);
+    dialogStore.getState().dialog?.closeDialog(null);
     if (navigationRef.canGoBack()) {
       const tapId = createId();
       deferredTap.current = { tapId, target };

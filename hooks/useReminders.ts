@@ -10,7 +10,7 @@ import { useRepositoryQuery } from './useRepositoryQuery';
 
 export function useReminders(personId: string) {
   const { clock, notifications } = useServices();
-  const refresh = useAppState((state) => state.refresh);
+  const refreshRecords = useAppState((state) => state.refreshRecords);
   const runMutation = useRepositoryMutation();
   const query = useRepositoryQuery(
     useCallback(
@@ -27,5 +27,5 @@ export function useReminders(personId: string) {
     });
   }
 
-  return { query, saveReminder, retryScheduling: refresh, openSystemSettings: notifications.openSystemSettings };
+  return { query, saveReminder, retryScheduling: refreshRecords, openSystemSettings: notifications.openSystemSettings };
 }

@@ -11,7 +11,7 @@ import { useDialog } from './useDialog';
  */
 export function useRepositoryMutation(failureTitle = COMMON_TEXT.saveFailedTitle) {
   const repository = useAppState((state) => state.repository);
-  const refresh = useAppState((state) => state.refresh);
+  const refreshRecords = useAppState((state) => state.refreshRecords);
   const reportStorageError = useAppState((state) => state.reportStorageError);
   const showDialog = useDialog();
 
@@ -36,7 +36,7 @@ export function useRepositoryMutation(failureTitle = COMMON_TEXT.saveFailedTitle
     } catch (error) {
       return (await confirmRetry(error)) && runMutation(write);
     }
-    await refresh();
+    await refreshRecords();
     return true;
   }
 

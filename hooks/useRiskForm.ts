@@ -40,6 +40,6 @@ export function useRiskForm(person: Person, previousAnswers: RiskAnswers | undef
     /** The calculator's result, which also selects its category. */
     bmi,
     clearCalculator: () => BMI_FIELD_NAMES.forEach((name) => resetField(name)),
-    submit: handleSubmit(saveProfile),
+    submitForm: handleSubmit(saveProfile),
   };
 }

@@ -19,7 +19,7 @@ export function useRunnerExit(runner: SessionRunner, sessionId: string) {
 
   async function requestQuit() {
     const wasPaused = runner.store.getState().overlay?.kind === 'paused';
-    runner.pause();
+    runner.pauseSession();
     const choice = await showDialog({
       title: RUNNER_TEXT.quitTitle,
       message: RUNNER_TEXT.quitMessage,
@@ -33,7 +33,7 @@ export function useRunnerExit(runner: SessionRunner, sessionId: string) {
       await runMutation((repository) => repository.setSessionState(sessionId, 'abandoned'));
       setIsLeaving(true);
     } else if (!wasPaused) {
-      runner.resume();
+      runner.resumeSession();
     }
   }
 

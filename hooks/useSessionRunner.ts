@@ -50,7 +50,7 @@ export function useSessionRunner(storedSession: StoredSession, exercises: Runner
   );
 
   useEffect(() => {
-    runner.start();
+    runner.startSession();
   }, [runner]);
   useEffect(() => lifecycle.subscribeToState(runner.handleLifecycleChange), [lifecycle, runner]);
   useEffect(() => keepScreenAwake(), [keepScreenAwake]);

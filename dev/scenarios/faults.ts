@@ -89,10 +89,15 @@ export function replaceScreenReads(read: () => Promise<never>, start: 'launch' |
 export const failRender = overrideRepository((repository) => ({
   async getSessionComparison(sessionId) {
     const comparison = await repository.getSessionComparison(sessionId);
-    const fail = () => {
+    const throwRenderError = () => {
       throw new Error('injected render failure');
     };
-    return comparison && { ...comparison, session: Object.defineProperty(comparison.session, 'status', { get: fail }) };
+    return (
+      comparison && {
+        ...comparison,
+        session: Object.defineProperty(comparison.session, 'status', { get: throwRenderError }),
+      }
+    );
   },
 }));
 
@@ -107,11 +112,11 @@ export const disableSharing: Fault = (services) => ({
 });
 
 export const failFileOperations: Fault = (services) => {
-  const fail = () => Promise.reject(new Error('injected file failure'));
+  const rejectOperation = () => Promise.reject(new Error('injected file failure'));
   return {
     ...services,
-    files: { ...services.files, writeCacheFile: fail, clearCache: fail },
-    printer: { renderPdf: fail },
+    files: { ...services.files, writeCacheFile: rejectOperation, clearCache: rejectOperation },
+    printer: { renderPdf: rejectOperation },
   };
 };
 

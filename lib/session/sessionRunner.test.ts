@@ -39,7 +39,7 @@ async function startRunner(nextTestKey: TestKey, savedAgoMs = 0) {
     createId: createRecordId,
     createSeed: () => ++seedCount,
   });
-  await runner.start();
+  await runner.startSession();
 
   return {
     runner,
@@ -143,7 +143,7 @@ describe('background', () => {
     const { runner, getState, enterScoredRound, leaveApp } = await startRunner('word_recall_immediate');
     await enterScoredRound();
     await leaveApp(3 * MINUTE_MS);
-    await runner.resume();
+    await runner.resumeSession();
 
     await enterScoredRound();
 
@@ -158,9 +158,9 @@ describe('resume', () => {
   ] as const)('covers a round of %s with %j', async (testKey, expectedOverlay) => {
     const { runner, getState, enterScoredRound } = await startRunner(testKey);
     await enterScoredRound();
-    await runner.pause();
+    await runner.pauseSession();
 
-    await runner.resume();
+    await runner.resumeSession();
 
     expect(getState().overlay).toEqual(expectedOverlay);
   });
@@ -179,9 +179,9 @@ describe('resume', () => {
     const { runner, getState } = await startRunner('orientation', 60 * MINUTE_MS);
     runner.startReview();
     runner.completeReview();
-    await runner.pause();
+    await runner.pauseSession();
 
-    await runner.resume();
+    await runner.resumeSession();
 
     expect(getState().overlay).toBeNull();
   });

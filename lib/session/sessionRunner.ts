@@ -65,7 +65,7 @@ export function createSessionRunner(options: RunnerOptions) {
     return isInTimedRound() ? { kind: 'countdown' } : null;
   }
 
-  async function pause() {
+  async function pauseSession() {
     const { step, overlay } = getState();
     if (step.kind === 'completed' || overlay?.kind === 'paused') return;
     setState({ overlay: { kind: 'paused' } });
@@ -75,10 +75,10 @@ export function createSessionRunner(options: RunnerOptions) {
   return {
     store,
     testKeys: progress.testKeys,
-    pause,
+    pauseSession,
 
     /** Call once. Shows the first test without a result, or completes a session that has them all. */
-    async start() {
+    async startSession() {
       setState({ overlay: getResumeOverlay() });
       await runWrite(showNextTest);
       if (session.state === 'paused') await storeOpenState('in_progress');
@@ -115,7 +115,7 @@ export function createSessionRunner(options: RunnerOptions) {
       if (failedWrite !== null) await runWrite(failedWrite);
     },
 
-    async resume() {
+    async resumeSession() {
       if (getState().overlay?.kind !== 'paused') return;
       setState({ overlay: getResumeOverlay() });
       await storeOpenState('in_progress');
@@ -143,13 +143,13 @@ export function createSessionRunner(options: RunnerOptions) {
     /** Measures absence on wall time, because the uptime clock stops while the phone sleeps. */
     async handleLifecycleChange(state: LifecycleState) {
       if (state === 'background') backgroundEpochMs ??= clock.getEpochMs();
-      if (state !== 'active') return pause();
+      if (state !== 'active') return pauseSession();
 
       const absenceMs = Math.abs(clock.getEpochMs() - (backgroundEpochMs ?? clock.getEpochMs()));
       backgroundEpochMs = null;
       if (absenceMs > BACKGROUND_LIMIT_MS && isInTimedRound()) {
         setState({ step: { kind: 'instructions', isRestart: true } });
-        await pause();
+        await pauseSession();
       }
     },
   };

@@ -7,7 +7,7 @@ export interface PreviewOptions {
   screenshotVariants: Record<string, 'light' | 'dark'>;
   /** Query parameters added to every scenario. */
   scenarioDefaults: Record<string, string>;
-  /** The most images that one `capture` saves for each variant. */
+  /** The most images that one `captureState` saves for each variant. */
   maxScreenfulCount: number;
 }
 
@@ -15,7 +15,7 @@ interface PreviewFixtures {
   /** Opens `?scenario=<name>` with `parameters`, and waits for the app's first screen. */
   openScenario(name: string, parameters?: Record<string, string>): Promise<void>;
   /** Saves the current state as `screenshots/<variant>/<name>.png`, with one more image for each further screenful. */
-  capture(name: string): Promise<void>;
+  captureState(name: string): Promise<void>;
 }
 
 export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
@@ -30,7 +30,7 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
     });
   },
 
-  async capture({ page, screenshotVariants, maxScreenfulCount }, provide) {
+  async captureState({ page, screenshotVariants, maxScreenfulCount }, provide) {
     await provide(async (name) => {
       for (const [variant, colorScheme] of Object.entries(screenshotVariants)) {
         await page.emulateMedia({ colorScheme });

@@ -64,7 +64,7 @@ export async function openRunner(repository: Repository, sessionId: string, cloc
     createId: createRecordId,
     createSeed: () => 1,
   });
-  await runner.start();
+  await runner.startSession();
   return { sessionId, repository, runner };
 }
 
@@ -75,7 +75,7 @@ export function getStepKind({ runner }: RunningSession) {
 /** Dismisses any overlay and advances from the current step to the current test's scored round. */
 export async function enterScoredRound(running: RunningSession): Promise<void> {
   const { runner, repository, sessionId } = running;
-  await runner.resume();
+  await runner.resumeSession();
   if (runner.store.getState().overlay?.kind === 'review_intro') {
     await repository.markSessionInterrupted(sessionId);
     runner.startReview();
@@ -97,8 +97,9 @@ export function createAttempt({ runner }: RunningSession, scaled: number): Attem
 
 /** Reports the attempt twice, as a double tap on the last trial would, and retries once if the save fails. */
 export async function submitAttempt({ runner }: RunningSession, attempt: Attempt): Promise<void> {
-  const submit = () => runner.completeScoredRound(buildTestScore(attempt.testKey, attempt.scaled), attempt.trialsJson);
-  await Promise.all([submit(), submit()]);
+  const submitResult = () =>
+    runner.completeScoredRound(buildTestScore(attempt.testKey, attempt.scaled), attempt.trialsJson);
+  await Promise.all([submitResult(), submitResult()]);
   await runner.retrySave();
 }
 

@@ -128,7 +128,7 @@ function finishTestWithFailure(simulation: Simulation) {
 
 async function pauseSession(simulation: Simulation) {
   const { running, session } = getRunningSession(simulation);
-  await running.runner.pause();
+  await running.runner.pauseSession();
   session.state = 'paused';
 }
 
@@ -143,7 +143,7 @@ async function backgroundAppDuringRound(simulation: Simulation) {
 
 async function quitSession(simulation: Simulation) {
   const { running, session } = getRunningSession(simulation);
-  await running.runner.pause();
+  await running.runner.pauseSession();
   await simulation.repository.setSessionState(session.id, 'abandoned');
   simulation.running = null;
   session.state = 'abandoned';

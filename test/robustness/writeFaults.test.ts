@@ -56,7 +56,7 @@ async function playPackage(repository: Repository, acceptedAttempts: Attempt[]):
 
   const running = await openRunner(repository, SESSION.id, createAdjustableClock());
   while (getStepKind(running) === 'instructions') {
-    await running.runner.pause();
+    await running.runner.pauseSession();
     await enterScoredRound(running);
     const attempt = createAttempt(running, 50);
     await submitAttempt(running, attempt);

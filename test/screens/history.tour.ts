@@ -30,49 +30,49 @@ function scrollToEntries(page: Page) {
 }
 
 for (const scenario of ['new-user', 'one-session', 'two-sessions', 'same-day', 'steady-year', 'single-dip']) {
-  test(`history: ${scenario}`, async ({ page, openScenario, capture }) => {
+  test(`history: ${scenario}`, async ({ page, openScenario, captureState }) => {
     await openScenario(scenario);
     await openHistory(page);
-    await capture(`history-${scenario}`);
+    await captureState(`history-${scenario}`);
   });
 }
 
 for (const scenario of ['long-gap', 'slow-decline', '120-sessions', '1200-sessions']) {
-  test(`history: all of ${scenario}`, async ({ page, openScenario, capture }) => {
+  test(`history: all of ${scenario}`, async ({ page, openScenario, captureState }) => {
     await openScenario(scenario);
     await openHistory(page);
     await selectOption(page, 'All');
-    await capture(`history-${scenario}`);
+    await captureState(`history-${scenario}`);
   });
 }
 
-test('history: a domain with an earlier point selected', async ({ page, openScenario, capture }) => {
+test('history: a domain with an earlier point selected', async ({ page, openScenario, captureState }) => {
   await openScenario('steady-year');
   await openHistory(page);
   await selectOption(page, '6 months');
   await selectOption(page, 'Planning');
   for (let stepCount = 0; stepCount < 3; stepCount++) await pressButton(page, 'Previous test');
-  await capture('history-domain');
+  await captureState('history-domain');
 });
 
-test('history: an empty range', async ({ page, openScenario, capture }) => {
+test('history: an empty range', async ({ page, openScenario, captureState }) => {
   await openScenario('steady-year');
   await shiftClock(page, 400);
   await openHistory(page);
-  await capture('history-empty-range');
+  await captureState('history-empty-range');
 });
 
-test('history: only abandoned sessions', async ({ page, openScenario, capture }) => {
+test('history: only abandoned sessions', async ({ page, openScenario, captureState }) => {
   await openScenario('open-session');
   await abandonOpenSession(page);
   await openHistory(page);
-  await capture('history-abandoned');
+  await captureState('history-abandoned');
 });
 
 test('history: a late typed session with context, after the clock was set back', async ({
   page,
   openScenario,
-  capture,
+  captureState,
 }) => {
   await openScenario('steady-year', { test: 'word_recall_delayed', recallMode: 'typed', minutesAgo: '200000' });
   await shiftClock(page, -100);
@@ -84,65 +84,69 @@ test('history: a late typed session with context, after the clock was set back',
   await page.getByRole('checkbox', { name: 'No glasses' }).click();
   await page.getByRole('textbox', { name: 'A short note' }).fill('The builders were next door all morning.');
   await pressButton(page, 'See History');
-  await capture('history-clock-set-back');
+  await captureState('history-clock-set-back');
 });
 
-test('exercise history: mixed recall modes', async ({ page, openScenario, capture }) => {
+test('exercise history: mixed recall modes', async ({ page, openScenario, captureState }) => {
   await openScenario('steady-year', { test: 'word_recall_delayed', recallMode: 'typed' });
   await pressButton(page, 'Resume test');
   await playTest(page, 'word_recall_delayed');
   await pressButton(page, 'See History');
   await selectOption(page, 'Memory');
   await pressButton(page, /^Immediate Word Recall/);
-  await capture('exercise-history-mixed-recall');
+  await captureState('exercise-history-mixed-recall');
 });
 
-test('history: deletion', async ({ page, openScenario, capture }) => {
+test('history: deletion', async ({ page, openScenario, captureState }) => {
   await openScenario('improving');
   await openHistory(page);
   await swipeLeft(page, page.getByRole('button', { name: /Screening · self/ }).first());
-  await capture('history-delete-screening');
+  await captureState('history-delete-screening');
   await pressButton(page, 'Keep it');
 
   await pressButton(page, 'Edit');
   await scrollToEntries(page);
-  await capture('history-editing');
+  await captureState('history-editing');
   const deleteButtons = page.getByRole('button', { name: /^Delete .*(Quick|Standard)/ });
   await deleteButtons.nth(1).click();
-  await capture('history-delete-session');
+  await captureState('history-delete-session');
   await pressButton(page, 'Keep it');
   await deleteButtons.nth(3).click();
-  await capture('history-delete-baseline-session');
+  await captureState('history-delete-baseline-session');
 });
 
-test('history: deletion of one of three sessions', async ({ page, openScenario, capture }) => {
+test('history: deletion of one of three sessions', async ({ page, openScenario, captureState }) => {
   await openScenario('long-gap');
   await openHistory(page);
   await swipeLeft(page, page.getByRole('button', { name: /Score \d+/ }));
-  await capture('history-delete-only-baseline');
+  await captureState('history-delete-only-baseline');
 });
 
-test('exercise history', async ({ page, openScenario, capture }) => {
+test('exercise history', async ({ page, openScenario, captureState }) => {
   await openScenario('steady-year');
   await openHistory(page);
   await pressButton(page, /^Each exercise/);
-  await capture('exercise-history-reaction-time');
+  await captureState('exercise-history-reaction-time');
   for (const name of ['Go/No-Go', 'Sequential Planning', 'Emotion Recognition']) {
     await selectOption(page, name);
-    await capture(`exercise-history-${name.toLowerCase().replace(/\W+/g, '-')}`);
+    await captureState(`exercise-history-${name.toLowerCase().replace(/\W+/g, '-')}`);
   }
 });
 
-test('exercise history: an empty range', async ({ page, openScenario, capture }) => {
+test('exercise history: an empty range', async ({ page, openScenario, captureState }) => {
   await openScenario('one-session');
   await shiftClock(page, 200);
   await openHistory(page);
   await pressButton(page, /^Each exercise/);
   await selectOption(page, '6 months');
-  await capture('exercise-history-empty-range');
+  await captureState('exercise-history-empty-range');
 });
 
-test('exercise history: a Standard exercise after Quick sessions only', async ({ page, openScenario, capture }) => {
+test('exercise history: a Standard exercise after Quick sessions only', async ({
+  page,
+  openScenario,
+  captureState,
+}) => {
   await openScenario('same-day');
   await openHistory(page);
   await pressButton(page, 'Edit');
@@ -154,5 +158,5 @@ test('exercise history: a Standard exercise after Quick sessions only', async ({
   }
   await pressButton(page, /^Each exercise/);
   await selectOption(page, 'Digit Span');
-  await capture('exercise-history-empty');
+  await captureState('exercise-history-empty');
 });

@@ -13,25 +13,25 @@ const HOME_SCENARIOS = [
   'loading',
 ];
 
-test('disclaimer', async ({ page, openScenario, capture }) => {
+test('disclaimer', async ({ page, openScenario, captureState }) => {
   await openScenario('first-launch');
-  await capture('disclaimer');
+  await captureState('disclaimer');
   await page.getByRole('checkbox', { name: 'I understand' }).click();
-  await capture('disclaimer-accepted');
+  await captureState('disclaimer-accepted');
 });
 
-test('home', async ({ openScenario, capture }) => {
+test('home', async ({ openScenario, captureState }) => {
   for (const scenario of HOME_SCENARIOS) {
     await openScenario(scenario);
-    await capture(`home-${scenario}`);
+    await captureState(`home-${scenario}`);
   }
 });
 
-test('package picker', async ({ page, openScenario, capture }) => {
+test('package picker', async ({ page, openScenario, captureState }) => {
   await openScenario('steady-year', { test: 'trail_making_a' });
-  await capture('home-resume');
+  await captureState('home-resume');
   await pressButton(page, 'Start a new test');
-  await capture('picker');
+  await captureState('picker');
   await pressButton(page, 'Begin');
-  await capture('picker-open-session-dialog');
+  await captureState('picker-open-session-dialog');
 });

@@ -10,26 +10,26 @@ const SCREEN_BUTTONS = {
 };
 
 for (const state of ['loading', 'read-error']) {
-  test(`${state} states`, async ({ page, openScenario, capture }) => {
+  test(`${state} states`, async ({ page, openScenario, captureState }) => {
     for (const [screenName, buttonName] of Object.entries(SCREEN_BUTTONS)) {
       await openScenario(`${state}-after-home`);
       await pressButton(page, buttonName);
-      await capture(`${screenName}-${state}`);
+      await captureState(`${screenName}-${state}`);
     }
   });
 }
 
-test('failed file operations', async ({ page, openScenario, capture }) => {
+test('failed file operations', async ({ page, openScenario, captureState }) => {
   await openScenario('file-error');
   await pressButton(page, 'Settings');
   await pressButton(page, /^Export all data/);
   await page.getByText('The export did not finish').waitFor();
-  await capture('settings-export-failed');
+  await captureState('settings-export-failed');
   await pressButton(page, 'Close');
 
   await pressButton(page, /^Delete all data/);
   await page.getByRole('textbox').fill('delete');
   await pressButton(page, 'Delete everything');
   await page.getByText('That was not deleted').waitFor();
-  await capture('settings-deletion-failed');
+  await captureState('settings-deletion-failed');
 });

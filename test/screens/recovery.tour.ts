@@ -1,29 +1,29 @@
 import { pressButton, test } from '@/test/browser/fixtures';
 
-test('corrupt database', async ({ page, openScenario, capture }) => {
+test('corrupt database', async ({ page, openScenario, captureState }) => {
   await openScenario('corrupt');
-  await capture('recovery-corrupt');
+  await captureState('recovery-corrupt');
   await pressButton(page, 'Export what can be read');
   await page.getByText(/^The export holds/).waitFor();
-  await capture('recovery-exported');
+  await captureState('recovery-exported');
   await pressButton(page, /^Start afresh/);
-  await capture('recovery-start-afresh');
+  await captureState('recovery-start-afresh');
 });
 
-test('database that does not open', async ({ page, openScenario, capture }) => {
+test('database that does not open', async ({ page, openScenario, captureState }) => {
   await openScenario('newer-version');
-  await capture('recovery-newer-version');
+  await captureState('recovery-newer-version');
   await openScenario('open-failure');
-  await capture('recovery-storage-full');
+  await captureState('recovery-storage-full');
   await openScenario('unreadable');
-  await capture('recovery-unknown');
+  await captureState('recovery-unknown');
   await pressButton(page, /^Export what can be read/);
   await page.getByText('No records could be read').waitFor();
-  await capture('recovery-nothing-readable');
+  await captureState('recovery-nothing-readable');
 });
 
-test('render error', async ({ page, openScenario, capture }) => {
+test('render error', async ({ page, openScenario, captureState }) => {
   await openScenario('render-error');
   await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
-  await capture('recovery-render-error');
+  await captureState('recovery-render-error');
 });

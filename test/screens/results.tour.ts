@@ -14,43 +14,43 @@ async function finishDelayedRecall(page: Page) {
 }
 
 for (const scenario of ['one-session', 'steady-year', 'improving', 'single-dip', 'slow-decline']) {
-  test(`results of ${scenario}`, async ({ page, openScenario, capture }) => {
+  test(`results of ${scenario}`, async ({ page, openScenario, captureState }) => {
     await openScenario(scenario);
     await pressButton(page, LATEST_SCORE);
     await page.getByRole('heading', { name: 'Five areas' }).waitFor();
-    await capture(`results-${scenario}`);
+    await captureState(`results-${scenario}`);
   });
 }
 
-test('results of a test just completed', async ({ page, openScenario, capture }) => {
+test('results of a test just completed', async ({ page, openScenario, captureState }) => {
   await openScenario('open-session', { test: 'word_recall_delayed' });
   await pressButton(page, 'Resume test');
   await finishDelayedRecall(page);
-  await capture('results-just-completed');
+  await captureState('results-just-completed');
 
   await page.getByRole('checkbox', { name: 'Slept badly' }).click();
   await page.getByRole('checkbox', { name: 'No glasses' }).click();
   await page.getByRole('textbox', { name: 'A short note' }).fill('The builders were next door all morning.');
-  await capture('results-context');
+  await captureState('results-context');
 
   await pressButton(page, 'Back to Home');
   await pressButton(page, LATEST_SCORE);
   await page.getByRole('heading', { name: 'Unusual on the day' }).scrollIntoViewIfNeeded();
-  await capture('results-context-read-only');
+  await captureState('results-context-read-only');
 });
 
-test('results of an interrupted test with typed recall', async ({ page, openScenario, capture }) => {
+test('results of an interrupted test with typed recall', async ({ page, openScenario, captureState }) => {
   await page.clock.install();
   await openScenario('steady-year', { test: 'word_recall_delayed', minutesAgo: '45', recallMode: 'typed' });
   await pressButton(page, 'Resume test');
   await pressButton(page, 'Show the words');
   await studyWords(page);
   await finishDelayedRecall(page);
-  await capture('results-interrupted');
+  await captureState('results-interrupted');
 });
 
 for (const nextTestKey of ['reaction_time', 'orientation']) {
-  test(`results of a test abandoned at ${nextTestKey}`, async ({ page, openScenario, capture }) => {
+  test(`results of a test abandoned at ${nextTestKey}`, async ({ page, openScenario, captureState }) => {
     await openScenario('open-session', { test: nextTestKey });
     await pressButton(page, 'Resume test');
     await pressButton(page, 'Quit');
@@ -58,6 +58,6 @@ for (const nextTestKey of ['reaction_time', 'orientation']) {
     await pressButton(page, /^History/);
     await pressButton(page, /Abandoned/);
     await page.getByText(/exercises finished$/).waitFor();
-    await capture(`results-abandoned-at-${nextTestKey}`);
+    await captureState(`results-abandoned-at-${nextTestKey}`);
   });
 }

@@ -1,20 +1,20 @@
 import { expect, pressButton, test } from '@/test/browser/fixtures';
 
-test('a first profile', async ({ page, openScenario, capture }) => {
+test('a first profile', async ({ page, openScenario, captureState }) => {
   await openScenario('new-user');
   await pressButton(page, /^Risk profile/);
-  await capture('risk-empty');
+  await captureState('risk-empty');
   await pressButton(page, 'Fill in the profile');
-  await capture('risk-form');
+  await captureState('risk-form');
 
   await page.getByRole('textbox', { name: 'Years of education' }).fill('45');
   await page.getByRole('radio', { name: /^Obese/ }).click();
   await pressButton(page, 'Compute');
   await expect(page.getByText('Enter a number of years from 0 to 30.')).toBeInViewport();
-  await capture('risk-form-errors');
+  await captureState('risk-form-errors');
 
   await pressButton(page, 'Back');
-  await capture('risk-discard-dialog');
+  await captureState('risk-discard-dialog');
   await pressButton(page, 'Stay here');
 
   await page.getByRole('textbox', { name: 'Years of education' }).fill('10');
@@ -22,35 +22,35 @@ test('a first profile', async ({ page, openScenario, capture }) => {
   await page.getByRole('switch', { name: 'Hearing loss' }).click();
   await pressButton(page, 'Compute');
   await page.getByLabel(/^Risk Index High/).waitFor();
-  await capture('risk-high');
+  await captureState('risk-high');
 });
 
-test('the BMI calculator', async ({ page, openScenario, capture }) => {
+test('the BMI calculator', async ({ page, openScenario, captureState }) => {
   await openScenario('steady-year');
   await pressButton(page, /^Risk profile/);
   await page
     .getByLabel(/^Risk Index Moderate/)
     .last()
     .waitFor();
-  await capture('risk-moderate');
+  await captureState('risk-moderate');
 
   await pressButton(page, 'Update profile');
   await pressButton(page, 'Work out the BMI');
   await page.getByRole('textbox', { name: 'Height' }).fill('1,75');
   await page.getByRole('textbox', { name: 'Weight' }).fill('80');
-  await capture('risk-bmi-metric');
+  await captureState('risk-bmi-metric');
 
   await page.getByRole('radio', { name: 'Imperial' }).click();
   await page.getByRole('textbox', { name: 'Feet' }).fill('5.10');
   await pressButton(page, 'Compute');
   await expect(page.getByText(/^Use a whole number/)).toBeInViewport();
-  await capture('risk-bmi-imperial-errors');
+  await captureState('risk-bmi-imperial-errors');
 });
 
-test('an overdue profile and its update', async ({ page, openScenario, capture }) => {
+test('an overdue profile and its update', async ({ page, openScenario, captureState }) => {
   await openScenario('caregiver');
   await pressButton(page, /^Risk profile/);
-  await capture('risk-overdue');
+  await captureState('risk-overdue');
 
   await pressButton(page, 'Update profile');
   await page.getByRole('radio', { name: 'None' }).click();
@@ -59,10 +59,10 @@ test('an overdue profile and its update', async ({ page, openScenario, capture }
   await pressButton(page, 'Increase Active days a week');
   await pressButton(page, 'Compute');
   await page.getByText('Since the previous profile').waitFor();
-  await capture('risk-changes');
+  await captureState('risk-changes');
 });
 
-test('a profile without factors', async ({ page, openScenario, capture }) => {
+test('a profile without factors', async ({ page, openScenario, captureState }) => {
   await openScenario('new-user');
   await pressButton(page, /switch person$/);
   await pressButton(page, /^Edit/);
@@ -74,5 +74,5 @@ test('a profile without factors', async ({ page, openScenario, capture }) => {
   await page.getByRole('radio', { name: 'None' }).click();
   await pressButton(page, 'Compute');
   await page.getByText('Nothing adds points').waitFor();
-  await capture('risk-no-factors');
+  await captureState('risk-no-factors');
 });

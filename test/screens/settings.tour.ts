@@ -12,51 +12,51 @@ async function enableReminders(page: Page) {
   await page.getByRole('switch', { name: 'Yearly risk profile' }).click();
 }
 
-test('settings', async ({ page, openScenario, capture }) => {
+test('settings', async ({ page, openScenario, captureState }) => {
   await openScenario('sharing-unavailable');
   await pressButton(page, 'Settings');
-  await capture('settings');
+  await captureState('settings');
   await pressButton(page, /^Seasons where you live/);
-  await capture('settings-seasons');
+  await captureState('settings-seasons');
   await pressButton(page, /^Export all data/);
   await page.getByText('Sharing is not available').waitFor();
-  await capture('settings-sharing-unavailable');
+  await captureState('settings-sharing-unavailable');
   await pressButton(page, 'Close');
   await pressButton(page, /^Delete all data/);
-  await capture('settings-delete-all');
+  await captureState('settings-delete-all');
   await page.getByRole('textbox').fill('delete');
-  await capture('settings-delete-all-typed');
+  await captureState('settings-delete-all-typed');
 });
 
-test('about', async ({ page, openScenario, capture }) => {
+test('about', async ({ page, openScenario, captureState }) => {
   await openScenario('new-user');
   await pressButton(page, 'Settings');
   const titles = { disclaimer: 'Not a diagnosis', scores: 'How scores work', privacy: 'Privacy' };
   for (const [topic, title] of Object.entries(titles)) {
     await pressButton(page, title);
-    await capture(`about-${topic}`);
+    await captureState(`about-${topic}`);
     await pressButton(page, 'Back');
   }
   await pressButton(page, 'Licences');
-  await capture('about-licences');
+  await captureState('about-licences');
   await pressButton(page, 'Read the licence, ISC License');
-  await capture('about-licence-text');
+  await captureState('about-licence-text');
 });
 
-test('reminders', async ({ page, openScenario, capture }) => {
+test('reminders', async ({ page, openScenario, captureState }) => {
   await openScenario('steady-year');
   await openReminders(page);
-  await capture('reminders-off');
+  await captureState('reminders-off');
   await enableReminders(page);
   await page.getByText('Next reminder').nth(1).waitFor();
-  await capture('reminders-on');
+  await captureState('reminders-on');
   await pressButton(page, /^Day/);
   await page.getByRole('radio', { name: '12th' }).click();
   await page
     .getByText(/^12 .* at 09:00$/)
     .first()
     .waitFor();
-  await capture('reminders-day');
+  await captureState('reminders-day');
 });
 
 for (const [scenario, stateName, expectedText] of [
@@ -64,23 +64,23 @@ for (const [scenario, stateName, expectedText] of [
   ['caregiver', 'overdue', 'The profile is due for a refresh'],
   ['notifications-denied', 'denied', 'Reminders cannot reach you'],
 ]) {
-  test(`reminders: ${stateName}`, async ({ page, openScenario, capture }) => {
+  test(`reminders: ${stateName}`, async ({ page, openScenario, captureState }) => {
     await openScenario(scenario);
     await openReminders(page);
     await enableReminders(page);
     await page.getByText(expectedText).waitFor();
-    await capture(`reminders-${stateName}`);
+    await captureState(`reminders-${stateName}`);
     await pressButton(page, 'Back');
-    await capture(`settings-reminders-${stateName}`);
+    await captureState(`settings-reminders-${stateName}`);
   });
 }
 
-test('reminders: scheduling failure', async ({ page, openScenario, capture }) => {
+test('reminders: scheduling failure', async ({ page, openScenario, captureState }) => {
   await openScenario('scheduling-failure');
   await openReminders(page);
   await page.getByRole('switch', { name: 'Monthly test' }).click();
   await page.getByText('Reminders could not be updated').waitFor();
-  await capture('reminders-failure-dialog');
+  await captureState('reminders-failure-dialog');
   await pressButton(page, 'Close');
-  await capture('reminders-failure');
+  await captureState('reminders-failure');
 });

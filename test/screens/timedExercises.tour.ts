@@ -20,103 +20,103 @@ function advanceUntilImage(page: Page, name: string | RegExp) {
   return advanceUntilVisible(page, page.getByRole('img', { name }));
 }
 
-test('reaction time', async ({ page, openScenario, capture }) => {
+test('reaction time', async ({ page, openScenario, captureState }) => {
   await openScenario('open-session', { test: 'reaction_time' });
   await pressButton(page, 'Resume test');
-  await capture('reaction-instructions');
+  await captureState('reaction-instructions');
   await startPausedRound(page, 'Try a practice round');
-  await capture('reaction-practice');
+  await captureState('reaction-practice');
   await playReactionTime(page, 'practice');
-  await capture('reaction-feedback');
+  await captureState('reaction-feedback');
 
   await startPausedRound(page, 'Start the test');
   await page.clock.runFor(400);
   await pressButton(page, 'Tap area');
-  await capture('reaction-false-start');
+  await captureState('reaction-false-start');
   await advanceUntilImage(page, 'Circle');
-  await capture('reaction-circle');
+  await captureState('reaction-circle');
   await advanceUntilVisible(page, page.getByText('No tap that time'));
-  await capture('reaction-timeout');
+  await captureState('reaction-timeout');
 });
 
-test('go/no-go, left-handed', async ({ page, openScenario, capture }) => {
+test('go/no-go, left-handed', async ({ page, openScenario, captureState }) => {
   await openScenario('open-session', { test: 'go_no_go', hand: 'left' });
   await pressButton(page, 'Resume test');
-  await capture('go-no-go-instructions');
+  await captureState('go-no-go-instructions');
   await startPausedRound(page, 'Try a practice round');
-  await capture('go-no-go-practice');
+  await captureState('go-no-go-practice');
   await playGoNoGo(page, 'practice');
-  await capture('go-no-go-feedback');
+  await captureState('go-no-go-feedback');
 
   await startPausedRound(page, 'Start the test');
   await advanceUntilImage(page, 'Green circle');
-  await capture('go-no-go-green');
+  await captureState('go-no-go-green');
   await advanceUntilImage(page, 'Red square');
-  await capture('go-no-go-red');
+  await captureState('go-no-go-red');
 });
 
-test('trail making A', async ({ page, openScenario, capture }) => {
+test('trail making A', async ({ page, openScenario, captureState }) => {
   await openScenario('open-session', { test: 'trail_making_a' });
   await pressButton(page, 'Resume test');
-  await capture('trail-a-instructions');
+  await captureState('trail-a-instructions');
   await pressButton(page, 'Try a practice round');
   await tapTrailNodes(page, ['1']);
   await page.getByRole('button', { name: '1, joined' }).hover({ force: true });
   await page.mouse.down();
   await page.getByRole('button', { name: '2', exact: true }).hover({ force: true });
   await page.mouse.up();
-  await capture('trail-a-practice-drag');
+  await captureState('trail-a-practice-drag');
   await tapTrailNodes(page, TRAIL_LABELS.a.practice.slice(1));
   await page.getByText('no need to drag').waitFor();
-  await capture('trail-a-feedback-drag');
+  await captureState('trail-a-feedback-drag');
   await pressButton(page, 'Practise again');
   await playTrailMakingA(page, 'practice');
-  await capture('trail-a-feedback');
+  await captureState('trail-a-feedback');
 
   await pressButton(page, 'Start the test');
-  await capture('trail-a-start');
+  await captureState('trail-a-start');
   await tapTrailNodes(page, ['1', '2', '3', '4', '5', '8']);
-  await capture('trail-a-wrong-node');
+  await captureState('trail-a-wrong-node');
   await pauseClock(page);
   await page.clock.fastForward(150_000);
-  await capture('trail-a-timeout');
+  await captureState('trail-a-timeout');
 });
 
-test('trail making B', async ({ page, openScenario, capture }) => {
+test('trail making B', async ({ page, openScenario, captureState }) => {
   await openScenario('open-session', { test: 'trail_making_b' });
   await pressButton(page, 'Resume test');
-  await capture('trail-b-instructions');
+  await captureState('trail-b-instructions');
   await pressButton(page, 'Try a practice round');
-  await capture('trail-b-practice');
+  await captureState('trail-b-practice');
   await playTrailMakingB(page, 'practice');
-  await capture('trail-b-feedback');
+  await captureState('trail-b-feedback');
 
   await pressButton(page, 'Start the test');
   await tapTrailNodes(page, TRAIL_LABELS.b.scored.slice(0, 6));
-  await capture('trail-b-progress');
+  await captureState('trail-b-progress');
   await pauseClock(page);
   await tapTrailNodes(page, TRAIL_LABELS.b.scored.slice(6));
-  await capture('trail-b-completed');
+  await captureState('trail-b-completed');
 });
 
-test('digit span', async ({ page, openScenario, capture }) => {
+test('digit span', async ({ page, openScenario, captureState }) => {
   await openScenario('open-session', { test: 'digit_span' });
   await pressButton(page, 'Resume test');
-  await capture('digit-span-instructions');
+  await captureState('digit-span-instructions');
   await startPausedRound(page, 'Try a practice round');
-  await capture('digit-span-practice');
+  await captureState('digit-span-practice');
   await playDigitSpan(page, 'practice');
-  await capture('digit-span-feedback');
+  await captureState('digit-span-feedback');
 
   await startPausedRound(page, 'Start the test');
   await advanceUntilImage(page, /^Remember/);
-  await capture('digit-span-digit');
+  await captureState('digit-span-digit');
   let digits = await watchDigits(page);
-  await capture('digit-span-keypad');
+  await captureState('digit-span-keypad');
   while (digits.length < 9) {
     await pressKeys(page, [...digits, 'Done']);
     digits = await watchDigits(page);
   }
   await pressKeys(page, digits.slice(0, 6));
-  await capture('digit-span-keypad-longest');
+  await captureState('digit-span-keypad-longest');
 });

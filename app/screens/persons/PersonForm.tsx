@@ -19,11 +19,11 @@ interface PersonFormProps {
 }
 
 export function PersonForm({ person, header, onSaved }: PersonFormProps) {
-  const { control, isYoung, submit } = usePersonForm(person, onSaved);
+  const { control, isYoung, submitForm } = usePersonForm(person, onSaved);
   const birthYearRef = useRef<TextInput>(null);
 
   return (
-    <FormBody footer={<Button label={PERSON_FORM_TEXT.save} onPress={submit} />}>
+    <FormBody footer={<Button label={PERSON_FORM_TEXT.save} onPress={submitForm} />}>
       {header}
       <FormTextField
         control={control}

@@ -19,7 +19,7 @@ export function RenderErrorScreen({ onRetry }: { onRetry(): void }) {
   const [dialogStore] = useState(createDialogStore);
 
   function retryRender() {
-    appDialogStore.getState().dialog?.close(null);
+    appDialogStore.getState().dialog?.closeDialog(null);
     onRetry();
   }
 

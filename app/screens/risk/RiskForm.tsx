@@ -27,8 +27,8 @@ interface RiskFormProps {
 }
 
 export function RiskForm({ person, previousAnswers, onSaved }: RiskFormProps) {
-  const { control, age, bmi, clearCalculator, submit } = useRiskForm(person, previousAnswers, onSaved);
-  const computeButton = <Button label={RISK_FORM_TEXT.compute} onPress={submit} />;
+  const { control, age, bmi, clearCalculator, submitForm } = useRiskForm(person, previousAnswers, onSaved);
+  const computeButton = <Button label={RISK_FORM_TEXT.compute} onPress={submitForm} />;
   // In a first profile the button follows the last field, so that no preset answer is saved unseen.
   const isFirstProfile = previousAnswers === undefined;
 

@@ -52,7 +52,7 @@ function PauseCard({ runner, onFinishLater }: Pick<RunnerOverlayViewProps, 'runn
       footer={
         <>
           {canLeave && <Button label={RUNNER_TEXT.finishLater} variant="secondary" onPress={onFinishLater} />}
-          <Button label={RUNNER_TEXT.resume} icon="play" onPress={runner.resume} />
+          <Button label={RUNNER_TEXT.resume} icon="play" onPress={runner.resumeSession} />
         </>
       }
     >

@@ -45,7 +45,7 @@ function Runner({ storedSession }: { storedSession: StoredSession }) {
         isPaused={overlay?.kind === 'paused'}
         dominantHand={dominantHand}
         onQuit={requestQuit}
-        onPause={runner.pause}
+        onPause={runner.pauseSession}
       />
       <InputGuard resetKey={`${testIndex}/${step.kind}/${overlay?.kind}`} style={styles.fill}>
         {/* A covered step stays mounted and laid out, so that it keeps its state and geometry. */}
