@@ -30,7 +30,7 @@ export function GoNoGoView({ stimuli, context, isPaused, onComplete }: ExerciseV
       trialNumber={Math.min(trials.length + 1, stimuli.signals.length)}
       trialCount={stimuli.signals.length}
       dominantHand={context.dominantHand}
-      onTouch={(timestampMs) => dispatch({ type: 'touched', timestampMs })}
+      dispatch={dispatch}
     >
       {phase === 'lead_in' && <StageMessage title={GO_NO_GO_TEXT.leadIn} />}
       {phase === 'gap' && <FixationCross />}

@@ -41,7 +41,7 @@ export function ReactionView(props: ExerciseViewProps<ReactionStimuli, ReactionT
       trialNumber={getTrialNumber(state)}
       trialCount={stimuli.trialCount}
       dominantHand={context.dominantHand}
-      onTouch={(timestampMs) => dispatch({ type: 'touched', timestampMs })}
+      dispatch={dispatch}
     >
       {phase === 'waiting' && <FixationCross />}
       {phase === 'stimulus' && (

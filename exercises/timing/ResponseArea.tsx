@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type Dispatch, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +9,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Hand } from '@/types/records';
 
+import type { TouchAction } from './actions';
 import { createActivationProps } from './activation';
 import { RESPONSE_AREA_TEXT } from './text';
 import { TouchSurface } from './TouchSurface';
@@ -23,23 +24,19 @@ interface ResponseAreaProps {
   trialNumber: number;
   trialCount: number;
   dominantHand: Hand;
-  /** Receives the uptime of each touch-down. */
-  onTouch(timestampMs: number): void;
+  dispatch: Dispatch<TouchAction>;
   /** The stimulus. */
   children: ReactNode;
 }
 
 /** A card that takes a touch anywhere. Its pad suggests a position for the dominant hand, clear of the stimulus. */
-export function ResponseArea(props: ResponseAreaProps) {
-  const { prompt, trialName, trialNumber, trialCount, dominantHand, onTouch, children } = props;
-  const { clock, playTapHaptic } = useServices();
-  const { colors } = useTheme();
+export function ResponseArea({ prompt, children, ...footerProps }: ResponseAreaProps) {
+  const { playTapHaptic } = useServices();
   const [isPressed, setIsPressed] = useState(false);
-  const padContentColor = isPressed ? 'onPrimary' : 'primary';
 
   // onResponderStart fires for every finger. onResponderGrant would miss a tap made while a palm rests on the card.
   function handleResponderStart(event: GestureResponderEvent) {
-    onTouch(event.nativeEvent.timestamp);
+    footerProps.dispatch({ type: 'touched', timestampMs: event.nativeEvent.timestamp });
     setIsPressed(true);
     playTapHaptic();
   }
@@ -55,29 +52,45 @@ export function ResponseArea(props: ResponseAreaProps) {
           {prompt}
         </AppText>
         <View style={styles.stage}>{children}</View>
-        <View style={dominantHand === 'right' ? styles.rightHandedFooter : styles.leftHandedFooter}>
-          <View accessible style={styles.progress}>
-            <AppText variant="caption" color="textSecondary" isFixedSize>
-              {trialName}
-            </AppText>
-            <AppText variant="heading" isFixedSize>
-              {RESPONSE_AREA_TEXT.formatProgress(trialNumber, trialCount)}
-            </AppText>
-          </View>
-          <View
-            {...createActivationProps(RESPONSE_AREA_TEXT.pad, () => onTouch(clock.getUptimeMs()))}
-            style={[styles.pad, { backgroundColor: isPressed ? colors.primary : colors.primaryTint }]}
-          >
-            <Icon name="hand-pointer" size={24} color={padContentColor} />
-            <AppText variant="action" color={padContentColor} isFixedSize>
-              {RESPONSE_AREA_TEXT.pad}
-            </AppText>
-          </View>
-        </View>
+        <ResponseFooter {...footerProps} isPressed={isPressed} />
       </Card>
     </TouchSurface>
   );
 }
+
+type ResponseFooterProps = Omit<ResponseAreaProps, 'prompt' | 'children'> & { isPressed: boolean };
+
+/** Memoised, so that the render that shows a stimulus is short and does not delay its frame on a slow phone. */
+const ResponseFooter = memo(function ResponseFooter(props: ResponseFooterProps) {
+  const { trialName, trialNumber, trialCount, dominantHand, dispatch, isPressed } = props;
+  const { clock } = useServices();
+  const { colors } = useTheme();
+  const padContentColor = isPressed ? 'onPrimary' : 'primary';
+
+  return (
+    <View style={dominantHand === 'right' ? styles.rightHandedFooter : styles.leftHandedFooter}>
+      <View accessible style={styles.progress}>
+        <AppText variant="caption" color="textSecondary" isFixedSize>
+          {trialName}
+        </AppText>
+        <AppText variant="heading" isFixedSize>
+          {RESPONSE_AREA_TEXT.formatProgress(trialNumber, trialCount)}
+        </AppText>
+      </View>
+      <View
+        {...createActivationProps(RESPONSE_AREA_TEXT.pad, () =>
+          dispatch({ type: 'touched', timestampMs: clock.getUptimeMs() }),
+        )}
+        style={[styles.pad, { backgroundColor: isPressed ? colors.primary : colors.primaryTint }]}
+      >
+        <Icon name="hand-pointer" size={24} color={padContentColor} />
+        <AppText variant="action" color={padContentColor} isFixedSize>
+          {RESPONSE_AREA_TEXT.pad}
+        </AppText>
+      </View>
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: SPACING.md },

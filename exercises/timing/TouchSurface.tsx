@@ -4,7 +4,7 @@ import { EXERCISE_INSETS } from '@/constants/theme';
 
 /**
  * The responder of a timed exercise; it must be the root of the exercise's view. It extends over the screen's margins,
- * because Android sends every touch to the first finger's target: a thumb that rests there would otherwise hide all taps.
+ * because Android sends every touch to the first finger's target: a thumb resting there would otherwise hide all taps.
  */
 export function TouchSurface(props: Omit<ViewProps, 'style'>) {
   return <View testID="touch-surface" style={styles.surface} onStartShouldSetResponder={() => true} {...props} />;

@@ -7,8 +7,8 @@ export interface WordList {
 
 /**
  * Concrete nouns of 5 to 7 letters. The 8 words of each set come from 8 different categories, and the sets are matched
- * for total length and roughly for mean log frequency in SUBTLEX-US (Brysbaert and New, 2009). No target is 1 edit away from
- * another common word (SCOWL size 35), so typo forgiveness does not credit a different word.
+ * for total length and roughly for mean log frequency in SUBTLEX-US (Brysbaert and New, 2009). No target is 1 edit away
+ * from another common word (SCOWL size 35), so typo forgiveness does not credit a different word.
  */
 export const WORD_LISTS: readonly WordList[] = [
   {
