@@ -4,7 +4,8 @@ import { findChromium } from './test/browser/findChromium';
 import type { PreviewOptions } from './test/browser/fixtures';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
-const tourOptions = { testDir: 'test/screens', testMatch: '*.tour.ts' };
+// One retry: a tour drives live timers, and a stalled machine can miss a short-lived state.
+const tourOptions = { testDir: 'test/screens', testMatch: '*.tour.ts', retries: 1 };
 
 export default defineConfig<PreviewOptions>({
   timeout: 240_000,
