@@ -101,6 +101,29 @@ export const failRender = overrideRepository((repository) => ({
   },
 }));
 
+export const failContextWrites = overrideRepository(() => ({
+  saveSessionContext: () => Promise.reject(new StorageError('full', 'injected write failure')),
+}));
+
+/** Lists still hold the sessions and screenings, but opening one finds nothing. */
+export const hideRecords = overrideRepository(() => ({
+  getSession: async () => null,
+  getSessionComparison: async () => null,
+  getScreening: async () => null,
+}));
+
+/** The database is corrupt, and the salvage reports an unreadable row. */
+export const failSalvagePartly: Fault = (services) => {
+  const { storage } = failOpen('corrupt')(services);
+  const salvageRecords = async () => ({ ...(await storage.salvageRecords()), isComplete: false });
+  return { ...services, storage: { ...storage, salvageRecords } };
+};
+
+export const removeVoices: Fault = (services) => ({
+  ...services,
+  speech: { ...services.speech, speak: async () => false },
+});
+
 export const denyNotifications: Fault = (services) => ({
   ...services,
   notifications: createFakeNotifications('denied'),

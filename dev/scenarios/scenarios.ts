@@ -45,6 +45,17 @@ async function seedCaregiver(repository: Repository, personId: string) {
   await createSamplePerson(repository, { name: 'Anita', birthYear: 1974 });
 }
 
+/** The other persons' reminders are due before the active person's annual one, which is therefore over the limit. */
+async function seedReminderLimit(repository: Repository, activePersonId: string) {
+  const reminder = { kind: 'monthly_test', enabled: true, dayOfMonth: 1, time: '09:00' } as const;
+  for (let personNumber = 1; personNumber <= 64; personNumber++) {
+    const personId = await createSamplePerson(repository, { name: `Resident ${personNumber}` });
+    await repository.saveReminderSetting({ ...reminder, personId });
+  }
+  await saveSampleRiskProfile(repository, activePersonId, 1);
+  await repository.saveReminderSetting({ ...reminder, kind: 'annual_profile', personId: activePersonId });
+}
+
 const NO_RECORDS = createSessionsScenario({ sessionCount: 0 });
 const STEADY_YEAR = createTrackedScenario({ sessionCount: 12 });
 const LOW_SCORES = { memory: -16, attention: -16, planning: -16, emotions: -12 };
@@ -72,6 +83,11 @@ const SCENARIOS: Record<string, Scenario> = {
   '1200-sessions': createTrackedScenario({ sessionCount: 1200, intervalDays: 7, daysSinceLastSession: 2 }),
 
   corrupt: { ...STEADY_YEAR, injectFault: faults.failOpen('corrupt') },
+  'partly-corrupt': { ...STEADY_YEAR, injectFault: faults.failSalvagePartly },
+  'missing-records': { ...STEADY_YEAR, injectFault: faults.hideRecords },
+  'note-error': { ...NO_RECORDS, injectFault: faults.failContextWrites },
+  'no-voice': { ...NO_RECORDS, injectFault: faults.removeVoices },
+  'reminder-limit': { seedRecords: seedReminderLimit },
   'newer-version': { ...NO_RECORDS, injectFault: faults.failOpen('newer_version') },
   'open-failure': { ...NO_RECORDS, injectFault: faults.failOpen('full') },
   'storage-full': { ...NO_RECORDS, injectFault: faults.failFirstWriteAttempts },
